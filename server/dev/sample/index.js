@@ -1,0 +1,19 @@
+import { loadAccountSamples } from './accounts.js';
+import { loadChargerSamples } from './charger.js';
+import { loadFuelSamples } from './fuel.js';
+import { loadMemberSamples } from './member.js';
+import { loadNetworkSamples } from './network.js';
+import { loadParkingSamples } from './parking.js';
+import { loadPartnerSamples } from './partner.js';
+import { loadTrafficSamples } from './traffic.js';
+
+export async function loadSamples(context) {
+  await loadAccountSamples(context);
+  await loadNetworkSamples(context);
+  await loadMemberSamples(context);
+  await loadFuelSamples(context);
+  await loadChargerSamples(context);
+  await loadParkingSamples(context);
+  await loadPartnerSamples(context);
+  await loadTrafficSamples(context);
+}

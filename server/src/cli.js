@@ -1,0 +1,8 @@
+import { program } from 'commander';
+import { importCommand } from './commands/import.command.js';
+import { runMain } from './utils/runMain.js';
+
+program.name('wegwart').description('Operates the Wegwart data in DATA_DIRECTORY');
+program.addCommand(importCommand);
+
+await runMain(() => program.parseAsync());

@@ -1,0 +1,48 @@
+import { HttpError } from '../errors.js';
+
+const STORAGE_FAILURE_CODE = /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN)|ENOSPC)/;
+const CODE_BY_CLIENT_STATUS = {
+  404: 'not_found',
+  405: 'method_not_allowed',
+  413: 'too_large',
+  415: 'unsupported_media_type',
+};
+
+// The validator reports paths such as "/body/phone" and error codes such as "maxLength.openapi.validation".
+function convertValidationErrors(validationErrors = []) {
+  const entries = validationErrors.map(({ path, errorCode = 'invalid', message }) => {
+    const [, location, fieldName = location] = path.split('/');
+    return [fieldName, { code: errorCode.split('.')[0], message }];
+  });
+  return Object.fromEntries(entries);
+}
+
+function convertToHttpError(error) {
+  if (error instanceof HttpError) {
+    return error;
+  }
+  if (error.status === 400) {
+    return new HttpError(422, 'invalid_input', error.message, convertValidationErrors(error.errors));
+  }
+  if (error.status in CODE_BY_CLIENT_STATUS) {
+    return new HttpError(error.status, CODE_BY_CLIENT_STATUS[error.status], error.message);
+  }
+  if (STORAGE_FAILURE_CODE.test(error.code)) {
+    return new HttpError(503, 'storage_unavailable', `Storage is unavailable (${error.code})`);
+  }
+  return new HttpError(500, 'internal_error', 'Unexpected server error');
+}
+
+export function createErrorResponder(logger) {
+  return (error, request, response, next) => {
+    const { status, code, message, fields } = convertToHttpError(error);
+    if (status >= 500 && !(error instanceof HttpError)) {
+      logger.error({ stack: error.stack, route: request.route?.path }, 'request failed');
+    }
+    if (response.headersSent) {
+      next(error);
+      return;
+    }
+    response.status(status).json({ code, message, fields });
+  };
+}

@@ -1,0 +1,43 @@
+import { registerAbroadRoutes } from './abroad.routes.js';
+import { registerAccountRoutes } from './account.routes.js';
+import { registerBreakdownRoutes } from './breakdown.routes.js';
+import { registerCameraRoutes } from './camera.routes.js';
+import { registerChargerRoutes } from './charger.routes.js';
+import { registerDepartureRoutes } from './departure.routes.js';
+import { registerFavouriteRoutes } from './favourite.routes.js';
+import { registerFuelRoutes } from './fuel.routes.js';
+import { registerGarageRoutes } from './garage.routes.js';
+import { registerGeocodeRoutes } from './geocode.routes.js';
+import { registerOverviewRoutes } from './overview.routes.js';
+import { registerParkingRoutes } from './parking.routes.js';
+import { registerPartnerRoutes } from './partner.routes.js';
+import { registerPriceReportRoutes } from './priceReport.routes.js';
+import { registerRoutingRoutes } from './routing.routes.js';
+import { registerSessionRoutes } from './session.routes.js';
+import { registerStaffRoutes } from './staff.routes.js';
+import { registerSystemRoutes } from './system.routes.js';
+import { registerTrafficRoutes } from './traffic.routes.js';
+import { registerTrafficReportRoutes } from './trafficReport.routes.js';
+
+export function registerRoutes(app, context) {
+  registerFuelRoutes(app, context);
+  registerBreakdownRoutes(app, context);
+  registerOverviewRoutes(app, context);
+  registerChargerRoutes(app, context);
+  registerGarageRoutes(app, context);
+  registerPartnerRoutes(app, context);
+  registerParkingRoutes(app, context);
+  registerTrafficRoutes(app, context);
+  registerCameraRoutes(app, context);
+  registerRoutingRoutes(app, context);
+  registerDepartureRoutes(app, context);
+  registerGeocodeRoutes(app, context);
+  registerSystemRoutes(app, context);
+  registerSessionRoutes(app, context);
+  registerAccountRoutes(app, context);
+  registerFavouriteRoutes(app, context);
+  registerPriceReportRoutes(app, context);
+  registerTrafficReportRoutes(app, context);
+  registerAbroadRoutes(app, context);
+  registerStaffRoutes(app, context);
+}

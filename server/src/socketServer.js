@@ -1,0 +1,3 @@
+export function attachSocketServer() {
+  return { close: async () => {} };
+}

@@ -1,0 +1,3 @@
+export function normalizeEmailAddress(text) {
+  return text.trim().toLowerCase();
+}
