@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import express from 'express';
 import { hashPassword } from '../src/services/password.service.js';
+import { registerBasemapRoutes } from './basemap.routes.js';
 import { registerCameraStillRoutes } from './cameraStill.routes.js';
 import { insertTestAccount, listTestLogins, TEST_PASSWORD } from './sample/accounts.js';
 
@@ -14,6 +15,8 @@ export function createDevRouter(context, { hasSampleData }) {
   router.get('/mail', (request, response) => {
     response.json({ items: context.mailer.messages });
   });
+
+  registerBasemapRoutes(router, context);
 
   if (!hasSampleData) {
     return router;
