@@ -1,0 +1,1 @@
+export const chargerHandler = { matchesTags: () => false, prepareImport: () => () => ({ counts: {} }) };

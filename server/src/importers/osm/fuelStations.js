@@ -1,0 +1,1 @@
+export const fuelStationHandler = { matchesTags: () => false, prepareImport: () => () => ({ counts: {} }) };

@@ -1,0 +1,1 @@
+export const garageHandler = { matchesTags: () => false, prepareImport: () => () => ({ counts: {} }) };
