@@ -1,0 +1,21 @@
+export {
+  createBooleanField,
+  createDateField,
+  createEnumField,
+  createField,
+  createIdField,
+  createInstantField,
+  createNumberField,
+  createTextField,
+  normalizeName,
+} from './fields.js';
+export { readJsonFile } from './geoJsonRows.js';
+export { ValueError } from './recordError.js';
+export { isJsonFile, readRecordsById, streamRecords } from './recordReader.js';
+export {
+  applySourceRows,
+  checkRemovalShare,
+  planSourceRows,
+  replaceSourceRows,
+  writeInBatches,
+} from './sourceRows.js';
