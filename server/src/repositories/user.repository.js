@@ -1,7 +1,7 @@
 import { getStatement } from '../config/database.js';
 
 const USER_COLUMNS = `id, email, display_name AS displayName, phone, role, is_reporter AS isReporter,
-  created_at AS createdAt`;
+  is_reporter_blocked AS isReporterBlocked, created_at AS createdAt`;
 
 export function insertUser(database, user) {
   getStatement(
@@ -13,12 +13,39 @@ export function insertUser(database, user) {
 
 export function findUser(database, userId) {
   const row = getStatement(database, `SELECT ${USER_COLUMNS} FROM users WHERE id = ?`).get(userId);
-  return row && { ...row, isReporter: Boolean(row.isReporter) };
+  return (
+    row && { ...row, isReporter: Boolean(row.isReporter), isReporterBlocked: Boolean(row.isReporterBlocked) }
+  );
 }
 
 export function findCredentials(database, email) {
   return getStatement(
     database,
-    'SELECT id AS userId, password_hash AS passwordHash FROM users WHERE email = ?',
+    'SELECT id AS userId, role, password_hash AS passwordHash FROM users WHERE email = ?',
   ).get(email);
+}
+
+export function updateUserDetails(database, { id, displayName, phone }) {
+  getStatement(database, 'UPDATE users SET display_name = ?, phone = ? WHERE id = ?').run(
+    displayName,
+    phone,
+    id,
+  );
+}
+
+export function updatePasswordHash(database, { userId, passwordHash }) {
+  getStatement(database, 'UPDATE users SET password_hash = ? WHERE id = ?').run(passwordHash, userId);
+}
+
+export function updateReporterRights(database, { userId, isReporter, isReporterBlocked }) {
+  getStatement(database, 'UPDATE users SET is_reporter = ?, is_reporter_blocked = ? WHERE id = ?').run(
+    Number(isReporter),
+    Number(isReporterBlocked),
+    userId,
+  );
+}
+
+/** Foreign keys remove the user's rows in every other table and release the membership. */
+export function deleteUser(database, userId) {
+  getStatement(database, 'DELETE FROM users WHERE id = ?').run(userId);
 }
