@@ -1,1 +1,19 @@
-export function registerFuelRoutes() {}
+import { getStationDetail, listStationsInBounds } from '../services/fuel.service.js';
+import { listCheapestStations } from '../services/fuelRanking.service.js';
+import { parseBounds } from '../utils/geometry.js';
+
+export function registerFuelRoutes(app, context) {
+  app.get('/fuel', (request, response) => {
+    const { bbox, fuel: fuelType } = request.query;
+    response.json({ items: listStationsInBounds(context, { bounds: parseBounds(bbox), fuelType }) });
+  });
+
+  app.get('/fuel/cheapest', (request, response) => {
+    const { lat, lng, fuel: fuelType } = request.query;
+    response.json({ items: listCheapestStations(context, { lat, lng, fuelType }) });
+  });
+
+  app.get('/fuel/:id', (request, response) => {
+    response.json(getStationDetail(context, request.params.id));
+  });
+}

@@ -1,0 +1,55 @@
+import { findNextPublicationTime, listPricesSince } from '../repositories/fuelPrice.repository.js';
+import { getFuelDataVersion, listActiveStations } from '../repositories/fuelStation.repository.js';
+import { convertMillisToEur, FUEL_TYPES } from '../utils/fuel.js';
+
+export const PRICE_EXPIRY_MS = 7 * 24 * 60 * 60 * 1000;
+
+const snapshotsByDatabase = new WeakMap();
+
+function buildSnapshot(database, instant, version) {
+  const now = instant.toISOString();
+  const since = new Date(instant.getTime() - PRICE_EXPIRY_MS).toISOString();
+  const priceRows = listPricesSince(database, { since, now });
+  const stations = listActiveStations(database).map(station => ({ ...station, pricesByFuel: {} }));
+  const stationsById = new Map(stations.map(station => [station.id, station]));
+
+  // The rows are oldest first, so the newest price wins.
+  for (const { stationId, fuelType, priceMillis, source, reportedAt } of priceRows) {
+    if (stationsById.has(stationId)) {
+      const priceEur = convertMillisToEur(priceMillis);
+      stationsById.get(stationId).pricesByFuel[fuelType] = { fuelType, priceEur, source, reportedAt };
+    }
+  }
+
+  const listPricedStations = fuelType => stations.filter(station => station.pricesByFuel[fuelType]);
+  const nextPublicationAt = findNextPublicationTime(database, now);
+  return {
+    stations,
+    stationsById,
+    pricedStationsByFuel: Object.fromEntries(
+      FUEL_TYPES.map(fuelType => [fuelType, listPricedStations(fuelType)]),
+    ),
+    version,
+    validFromMs: instant.getTime(),
+    validUntilMs: Math.min(
+      nextPublicationAt ? Date.parse(nextPublicationAt) : Infinity,
+      priceRows.length > 0 ? Date.parse(priceRows[0].reportedAt) + PRICE_EXPIRY_MS : Infinity,
+    ),
+  };
+}
+
+/**
+ * All stations with their current prices, held in memory because every map and ranking request reads them.
+ * It is rebuilt after any write to the fuel tables, and when a report publishes itself or a price expires.
+ * Callers must not modify it.
+ */
+export function getFuelSnapshot({ database, clock }) {
+  const instant = clock.now();
+  const version = getFuelDataVersion(database);
+  const snapshot = snapshotsByDatabase.get(database);
+  if (snapshot?.version === version && instant >= snapshot.validFromMs && instant < snapshot.validUntilMs) {
+    return snapshot;
+  }
+  snapshotsByDatabase.set(database, buildSnapshot(database, instant, version));
+  return snapshotsByDatabase.get(database);
+}
