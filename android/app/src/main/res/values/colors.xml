@@ -1,0 +1,5 @@
+<resources>
+    <color name="brand_navy">#002682</color>
+    <color name="primary">#002682</color>
+    <color name="window_background">#F4F6FC</color>
+</resources>
