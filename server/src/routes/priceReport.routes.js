@@ -1,23 +1,22 @@
 import { listUserPriceReports } from '../repositories/priceReport.repository.js';
-import { disableReporter } from '../repositories/reporter.repository.js';
 import {
   deletePriceReport,
   getPriceReportQueue,
   publishPriceReport,
 } from '../services/priceModeration.service.js';
-import { createPriceReport, registerReporter } from '../services/priceReport.service.js';
+import { createPriceReport, setReporterRegistration } from '../services/priceReport.service.js';
 import { getProfile } from '../services/profile.service.js';
 
 const MAX_OWN_REPORT_COUNT = 200;
 
 export function registerPriceReportRoutes(app, context) {
   app.put('/me/reporter', (request, response) => {
-    registerReporter(context, request.user.id);
+    setReporterRegistration(context, { userId: request.user.id, isReporter: true });
     response.json(getProfile(context, request.user.id));
   });
 
   app.delete('/me/reporter', (request, response) => {
-    disableReporter(context.database, request.user.id);
+    setReporterRegistration(context, { userId: request.user.id, isReporter: false });
     response.json(getProfile(context, request.user.id));
   });
 

@@ -7,8 +7,7 @@ import {
   hasPriceReportSince,
   insertPriceReport,
 } from '../repositories/priceReport.repository.js';
-import { enableReporter } from '../repositories/reporter.repository.js';
-import { findUser } from '../repositories/user.repository.js';
+import { findUser, updateReporterRights } from '../repositories/user.repository.js';
 import { convertEurToMillis, hasAtMostThreeDecimals } from '../utils/fuel.js';
 import { listCandidatesNear } from './fuelRanking.service.js';
 import { getFuelSnapshot } from './fuelSnapshot.service.js';
@@ -35,13 +34,12 @@ function findLocalMedianMillis(context, { id, lat, lng }, fuelType) {
   );
 }
 
-export function registerReporter({ database }, userId) {
-  if (!enableReporter(database, userId)) {
-    throw new ForbiddenError(
-      'reporter_rights_withdrawn',
-      `The reporter rights of user ${userId} are withdrawn`,
-    );
+export function setReporterRegistration({ database }, { userId, isReporter }) {
+  const { isReporterBlocked } = findUser(database, userId);
+  if (isReporter && isReporterBlocked) {
+    throw new ForbiddenError('reporter_rights_withdrawn', `The reporter rights of user ${userId} are withdrawn`);
   }
+  updateReporterRights(database, { userId, isReporter, isReporterBlocked });
 }
 
 /** The OpenAPI file has already checked `fuelType` and the range of `priceEur`. */
