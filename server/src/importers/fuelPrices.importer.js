@@ -18,7 +18,9 @@ const MAX_LISTED_IDS = 5;
 /** Maps the feed ID of every stored or incoming station to our station ID. */
 function resolveStationIds(database, feedStations) {
   const storedStations = listStationIdentities(database);
-  const stationIds = new Map(storedStations.filter(({ feedId }) => feedId).map(({ feedId, id }) => [feedId, id]));
+  const stationIds = new Map(
+    storedStations.filter(({ feedId }) => feedId).map(({ feedId, id }) => [feedId, id]),
+  );
   const newStations = feedStations.filter(({ feedId }) => !stationIds.has(feedId));
   const matches = matchByPosition(
     newStations,

@@ -2,7 +2,7 @@ import { findNextPublicationTime, listPricesSince } from '../repositories/fuelPr
 import { getFuelDataVersion, listActiveStations } from '../repositories/fuelStation.repository.js';
 import { convertMillisToEur, FUEL_TYPES } from '../utils/fuel.js';
 
-export const PRICE_EXPIRY_MS = 7 * 24 * 60 * 60 * 1000;
+const PRICE_EXPIRY_MS = 7 * 24 * 60 * 60 * 1000;
 
 const snapshotsByDatabase = new WeakMap();
 
@@ -10,7 +10,8 @@ function buildSnapshot(database, instant, version) {
   const now = instant.toISOString();
   const since = new Date(instant.getTime() - PRICE_EXPIRY_MS).toISOString();
   const priceRows = listPricesSince(database, { since, now });
-  const stations = listActiveStations(database).map(station => ({ ...station, pricesByFuel: {} }));
+  // Unlike a spread, Object.assign leaves all rows with one V8 hidden class, which the ranking's scan depends on.
+  const stations = listActiveStations(database).map(station => Object.assign(station, { pricesByFuel: {} }));
   const stationsById = new Map(stations.map(station => [station.id, station]));
 
   // The rows are oldest first, so the newest price wins.
@@ -21,7 +22,12 @@ function buildSnapshot(database, instant, version) {
     }
   }
 
-  const listPricedStations = fuelType => stations.filter(station => station.pricesByFuel[fuelType]);
+  const listPricedStations = fuelType =>
+    stations
+      .filter(station => station.pricesByFuel[fuelType])
+      .sort(
+        (first, second) => first.pricesByFuel[fuelType].priceEur - second.pricesByFuel[fuelType].priceEur,
+      );
   const nextPublicationAt = findNextPublicationTime(database, now);
   return {
     stations,

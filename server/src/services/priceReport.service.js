@@ -37,7 +37,10 @@ function findLocalMedianMillis(context, { id, lat, lng }, fuelType) {
 export function setReporterRegistration({ database }, { userId, isReporter }) {
   const { isReporterBlocked } = findUser(database, userId);
   if (isReporter && isReporterBlocked) {
-    throw new ForbiddenError('reporter_rights_withdrawn', `The reporter rights of user ${userId} are withdrawn`);
+    throw new ForbiddenError(
+      'reporter_rights_withdrawn',
+      `The reporter rights of user ${userId} are withdrawn`,
+    );
   }
   updateReporterRights(database, { userId, isReporter, isReporterBlocked });
 }

@@ -25,7 +25,9 @@ export function convertFeedHours(entries) {
   }
 
   // A comma adds rules, so hours past midnight reach into the next day; a semicolon would override them.
-  const weekRules = [...weekdaysByTimes].map(([times, weekdays]) => `${weekdays.join(',')} ${times}`).join(', ');
+  const weekRules = [...weekdaysByTimes]
+    .map(([times, weekdays]) => `${weekdays.join(',')} ${times}`)
+    .join(', ');
   const hasHolidayEntry = entries.some(({ day }) => day === HOLIDAY_FEED_DAY);
   const holidayRule = `PH ${formatDayTimes(entries, HOLIDAY_FEED_DAY) || 'off'}`;
   const hoursText = hasHolidayEntry ? `${weekRules}; ${holidayRule}` : weekRules;

@@ -21,7 +21,9 @@ export const priceField = createField(
       return null;
     }
     if (priceEur < MIN_PRICE_EUR || priceEur > MAX_PRICE_EUR) {
-      throw new ValueError(`is not between ${MIN_PRICE_EUR} and ${MAX_PRICE_EUR}; write euros, such as 1.599`);
+      throw new ValueError(
+        `is not between ${MIN_PRICE_EUR} and ${MAX_PRICE_EUR}; write euros, such as 1.599`,
+      );
     }
     return priceEur;
   },

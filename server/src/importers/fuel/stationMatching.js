@@ -44,7 +44,8 @@ export function groupDuplicates(stations) {
     for (const { station } of listNearby(seed, SAME_SITE_METERS)) {
       const namedMembers = group.filter(member => listNameWords(member).length > 0);
       const isSameBrand =
-        listNameWords(station).length === 0 || namedMembers.every(member => hasCommonNameWord(member, station));
+        listNameWords(station).length === 0 ||
+        namedMembers.every(member => hasCommonNameWord(member, station));
       if (isSameBrand && ungrouped.delete(station)) {
         group.push(station);
       }
@@ -70,7 +71,10 @@ export function matchByPosition(incomingStations, storedStations) {
       })),
     )
     .filter(pair => pair.hasCommonName || pair.distanceMeters <= SAME_SITE_METERS)
-    .sort((first, second) => second.hasCommonName - first.hasCommonName || first.distanceMeters - second.distanceMeters);
+    .sort(
+      (first, second) =>
+        second.hasCommonName - first.hasCommonName || first.distanceMeters - second.distanceMeters,
+    );
 
   const matches = new Map();
   const unmatchedStored = new Set(storedStations);

@@ -1,4 +1,8 @@
-import { clearOsmSource, listStationIdentities, upsertOsmStation } from '../../repositories/fuelStation.repository.js';
+import {
+  clearOsmSource,
+  listStationIdentities,
+  upsertOsmStation,
+} from '../../repositories/fuelStation.repository.js';
 import { groupDuplicates, matchByPosition } from '../fuel/stationMatching.js';
 import { checkRemovalShare, writeInBatches } from '../records/index.js';
 
@@ -9,7 +13,11 @@ function matchesTags(tags) {
 }
 
 function formatAddress(tags) {
-  const joinValues = keys => keys.map(key => tags[key]).filter(Boolean).join(' ');
+  const joinValues = keys =>
+    keys
+      .map(key => tags[key])
+      .filter(Boolean)
+      .join(' ');
   const street = joinValues([tags['addr:street'] ? 'addr:street' : 'addr:place', 'addr:housenumber']);
   return street ? [street, joinValues(['addr:postcode', 'addr:city'])].filter(Boolean).join(', ') : null;
 }
