@@ -1,1 +1,48 @@
-export async function importTraffic() {}
+import { OperatorError } from '../errors.js';
+import { createTrafficEventRow, TRAFFIC_EVENT_TABLE } from '../repositories/trafficEvent.repository.js';
+import { readSituationRecords } from './datex/publication.js';
+import { replaceSourceRows } from './records/index.js';
+
+const MAX_LISTED_ID_COUNT = 10;
+
+const isPlaced = record => record.coordinates.length > 0;
+const isPublic = record => record.informationStatus === 'real' && record.confidentiality !== 'internalUse';
+
+function describeRecords(records, description) {
+  const listedIds = records.slice(0, MAX_LISTED_ID_COUNT).map(record => record.id);
+  const ellipsis = records.length > MAX_LISTED_ID_COUNT ? ', ...' : '';
+  return `${description} (${records.length}): ${listedIds.join(', ')}${ellipsis}`;
+}
+
+/** The file is a snapshot: it replaces every event of its source, with no limit on removals. */
+export async function importTraffic(context, { filePath, source }) {
+  const allRecords = await readSituationRecords(filePath, context.clock.now());
+  const records = [...new Map(allRecords.map(record => [record.id, record])).values()];
+  const unplacedRecords = records.filter(record => !isPlaced(record));
+  const unplacedNotice = describeRecords(unplacedRecords, 'Records skipped because they have no coordinates');
+  if (records.length > 0 && unplacedRecords.length === records.length) {
+    throw new OperatorError(`No record can be placed, so nothing was changed. ${unplacedNotice}`);
+  }
+
+  const placedRecords = records.filter(isPlaced);
+  const publicRecords = placedRecords.filter(isPublic);
+  const currentRecords = publicRecords.filter(record => record.validity);
+  const rows = currentRecords.map(record => createTrafficEventRow({ ...record, ...record.validity }));
+  const table = TRAFFIC_EVENT_TABLE;
+  const rowCounts = await replaceSourceRows(context, { table, rows, source, allowRemovals: true });
+
+  const notices = unplacedRecords.length > 0 ? [unplacedNotice] : [];
+  const restrictedRecords = currentRecords.filter(record => record.confidentiality !== 'noRestriction');
+  if (restrictedRecords.length > 0) {
+    const description =
+      'Imported records with a confidentiality restriction; check that your licence covers them';
+    notices.push(describeRecords(restrictedRecords, description));
+  }
+  const counts = {
+    ...rowCounts,
+    ended: publicRecords.length - currentRecords.length,
+    'skipped without coordinates': unplacedRecords.length,
+    'skipped as test or internal': placedRecords.length - publicRecords.length,
+  };
+  return { counts, notices };
+}
