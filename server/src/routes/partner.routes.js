@@ -1,1 +1,36 @@
-export function registerPartnerRoutes() {}
+import { listBranchesInBounds } from '../repositories/partner.repository.js';
+import { getBranchDetail } from '../services/partner.service.js';
+import {
+  createPartnerAlert,
+  deletePartnerAlert,
+  listPartnerAlerts,
+  updatePartnerAlert,
+} from '../services/partnerAlert.service.js';
+import { parseBounds } from '../utils/geometry.js';
+
+export function registerPartnerRoutes(app, context) {
+  app.get('/partners', (request, response) => {
+    response.json({ items: listBranchesInBounds(context.database, parseBounds(request.query.bbox)) });
+  });
+
+  app.get('/partners/:id', (request, response) => {
+    response.json(getBranchDetail(context, request.params.id));
+  });
+
+  app.get('/me/partner-alerts', (request, response) => {
+    response.json({ items: listPartnerAlerts(context, request.user.id) });
+  });
+
+  app.post('/me/partner-alerts', (request, response) => {
+    response.status(201).json(createPartnerAlert(context, request.user.id, request.body));
+  });
+
+  app.patch('/me/partner-alerts/:id', (request, response) => {
+    response.json(updatePartnerAlert(context, { userId: request.user.id, alertId: request.params.id }, request.body));
+  });
+
+  app.delete('/me/partner-alerts/:id', (request, response) => {
+    deletePartnerAlert(context, { userId: request.user.id, alertId: request.params.id });
+    response.status(204).end();
+  });
+}
