@@ -4,7 +4,8 @@ import { listNearbyBranches } from '../src/services/partner.service.js';
 import { createTestContext } from './support/testContext.js';
 
 const HEADER = 'id,partnerName,category,discountText,address,lat,lng,openingHours';
-const VIENNA_ROW = 'b1,Reifen Huber,car,10 % auf Service,"Erdbergstraße 90, 1030 Wien",48.2,16.4,Mo-Fr 08:00-18:00';
+const VIENNA_ROW =
+  'b1,Reifen Huber,car,10 % auf Service,"Erdbergstraße 90, 1030 Wien",48.2,16.4,Mo-Fr 08:00-18:00';
 const GRAZ_ROW = 'b2,Reifen Huber,car,10 % auf Service,,47.07,15.44,';
 const AUSTRIA_BBOX = '9.5,46.3,17.2,49.1';
 
@@ -82,7 +83,8 @@ describe('import partners', () => {
 
   it('reads a file saved by a German spreadsheet', async () => {
     const { api, importContent } = await createTestContext();
-    const content = '\uFEFFID;Partner;Kategorie;Rabatt;Breitengrad;Längengrad\r\n007;Café Müller;Gastronomie;"2,50 € Rabatt; täglich";48,2;16,4\r\n';
+    const content =
+      '\uFEFFID;Partner;Kategorie;Rabatt;Breitengrad;Längengrad\r\n007;Café Müller;Gastronomie;"2,50 € Rabatt; täglich";48,2;16,4\r\n';
 
     await importContent('partners', { fileName: 'partner.csv', content });
 

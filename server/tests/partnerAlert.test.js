@@ -32,7 +32,12 @@ describe('partner alerts', () => {
     await createAlert({ branchId: 'b1' });
 
     expect(await listAlerts()).toMatchObject([
-      { branchId: 'b1', enabled: true, lastFiredAt: null, branch: { partnerName: 'Reifen Huber', lat: 48.2 } },
+      {
+        branchId: 'b1',
+        enabled: true,
+        lastFiredAt: null,
+        branch: { partnerName: 'Reifen Huber', lat: 48.2 },
+      },
     ]);
   });
 

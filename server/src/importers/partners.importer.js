@@ -14,7 +14,9 @@ const BRANCH_FORMAT = {
 };
 
 function describeUnreadableHours(branches) {
-  const affectedBranches = branches.filter(({ openingHours }) => openingHours && !isValidOpeningHours(openingHours));
+  const affectedBranches = branches.filter(
+    ({ openingHours }) => openingHours && !isValidOpeningHours(openingHours),
+  );
   if (affectedBranches.length === 0) {
     return [];
   }

@@ -20,5 +20,7 @@ export function listNearestBranches(database, search) {
 }
 
 export function countPartnerBranches(database, partnerName) {
-  return getStatement(database, 'SELECT count(*) FROM partner_branches WHERE partner_name = ?').pluck().get(partnerName);
+  return getStatement(database, 'SELECT count(*) FROM partner_branches WHERE partner_name = ?')
+    .pluck()
+    .get(partnerName);
 }

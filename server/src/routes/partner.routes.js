@@ -26,7 +26,9 @@ export function registerPartnerRoutes(app, context) {
   });
 
   app.patch('/me/partner-alerts/:id', (request, response) => {
-    response.json(updatePartnerAlert(context, { userId: request.user.id, alertId: request.params.id }, request.body));
+    response.json(
+      updatePartnerAlert(context, { userId: request.user.id, alertId: request.params.id }, request.body),
+    );
   });
 
   app.delete('/me/partner-alerts/:id', (request, response) => {

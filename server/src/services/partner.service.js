@@ -1,5 +1,9 @@
 import { NotFoundError } from '../errors.js';
-import { countPartnerBranches, listBranchesByIds, listNearestBranches } from '../repositories/partner.repository.js';
+import {
+  countPartnerBranches,
+  listBranchesByIds,
+  listNearestBranches,
+} from '../repositories/partner.repository.js';
 import { getOpeningHours, getOpeningState } from '../utils/openingHours.js';
 
 const NEARBY_RADIUS_METERS = 10_000;

@@ -24,9 +24,14 @@ function getOwnAlert(context, { userId, alertId }) {
 }
 
 function saveAlert(context, userId, alert) {
-  const otherEnabledAlerts = listAlertRows(context.database, userId).filter(({ id, enabled }) => enabled && id !== alert.id);
+  const otherEnabledAlerts = listAlertRows(context.database, userId).filter(
+    ({ id, enabled }) => enabled && id !== alert.id,
+  );
   if (alert.enabled && otherEnabledAlerts.length >= MAX_ENABLED_ALERT_COUNT) {
-    throw new ConflictError('partner_alert_limit', `At most ${MAX_ENABLED_ALERT_COUNT} partner alerts can be enabled`);
+    throw new ConflictError(
+      'partner_alert_limit',
+      `At most ${MAX_ENABLED_ALERT_COUNT} partner alerts can be enabled`,
+    );
   }
   saveAlertRow(context.database, { ...alert, userId });
   return getOwnAlert(context, { userId, alertId: alert.id });
@@ -39,7 +44,13 @@ export function createPartnerAlert(context, userId, { branchId, enabled = true }
       throw new InvalidFieldError('branchId', 'not_found', `Partner branch ${branchId} does not exist`);
     }
     const existingAlert = listAlertRows(context.database, userId).find(alert => alert.branchId === branchId);
-    return saveAlert(context, userId, { id: randomUUID(), branchId, lastFiredAt: null, ...existingAlert, enabled });
+    return saveAlert(context, userId, {
+      id: randomUUID(),
+      branchId,
+      lastFiredAt: null,
+      ...existingAlert,
+      enabled,
+    });
   });
 }
 
@@ -47,7 +58,11 @@ export function createPartnerAlert(context, userId, { branchId, enabled = true }
 function mergeLastFiredAt(clock, storedInstant, reportedInstant) {
   const reportedMs = Date.parse(reportedInstant);
   if (Number.isNaN(reportedMs)) {
-    throw new InvalidFieldError('lastFiredAt', 'invalid', `lastFiredAt "${reportedInstant}" is not an instant`);
+    throw new InvalidFieldError(
+      'lastFiredAt',
+      'invalid',
+      `lastFiredAt "${reportedInstant}" is not an instant`,
+    );
   }
   const cappedInstant = new Date(Math.min(reportedMs, clock.now().getTime())).toISOString();
   return storedInstant !== null && storedInstant > cappedInstant ? storedInstant : cappedInstant;
