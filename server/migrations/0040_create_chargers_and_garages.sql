@@ -9,7 +9,7 @@ CREATE TABLE chargers (
   address TEXT,
   -- Connector names separated by semicolons; empty if unknown.
   connectors TEXT NOT NULL,
-  max_kw INTEGER,
+  max_kw REAL,
   point_count INTEGER,
   opening_hours TEXT
 ) STRICT;

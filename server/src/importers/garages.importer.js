@@ -3,6 +3,7 @@ import {
   createIdField,
   createNumberField,
   createTextField,
+  listHoursNotices,
   readRecordsById,
   replaceSourceRows,
 } from './records/index.js';
@@ -30,5 +31,6 @@ export async function importGarages(context, options) {
     spaces: garage.spaces || null,
     isParkAndRide: garage.isParkAndRide ?? false,
   }));
-  return { counts: await replaceSourceRows(context, { ...options, table: 'garages', rows }), notices };
+  const counts = await replaceSourceRows(context, { ...options, table: 'garages', rows });
+  return { counts, notices: [...notices, ...listHoursNotices(records)] };
 }

@@ -10,6 +10,7 @@ export {
   normalizeName,
 } from './fields.js';
 export { readJsonFile } from './geoJsonRows.js';
+export { listHoursNotices } from './hoursNotice.js';
 export { ValueError } from './recordError.js';
 export { isJsonFile, readRecordsById, streamRecords } from './recordReader.js';
 export {

@@ -1,0 +1,36 @@
+/** The cities for which short-stay zones exist. */
+export const ZONE_CITIES = [
+  'Amstetten',
+  'Baden',
+  'Bludenz',
+  'Bregenz',
+  'Eisenstadt',
+  'Graz',
+  'Innsbruck',
+  'Klagenfurt',
+  'Klosterneuburg',
+  'Krems',
+  'Linz',
+  'Mödling',
+  'Neusiedl am See',
+  'Perchtoldsdorf',
+  'Salzburg',
+  'St. Pölten',
+  'Stockerau',
+  'Tulln',
+  'Wien',
+  'Wiener Neustadt',
+];
+
+export const ZONE_CITY_SYNONYMS = {
+  'Baden bei Wien': 'Baden',
+  'Klagenfurt am Wörthersee': 'Klagenfurt',
+  'Krems an der Donau': 'Krems',
+  Moedling: 'Mödling',
+  'Sankt Poelten': 'St. Pölten',
+  'Sankt Pölten': 'St. Pölten',
+  'St. Poelten': 'St. Pölten',
+  'Tulln an der Donau': 'Tulln',
+  Vienna: 'Wien',
+  'Wr. Neustadt': 'Wiener Neustadt',
+};
