@@ -156,15 +156,21 @@ schemas:
           priceHistory: { $ref: '#/components/schemas/FuelPriceHistory' }
   FuelDetour:
     type: object
-    required: [distanceMeters, durationSeconds, arriveAt, isOpenOnArrival, isNearestOpen, comparison]
+    required: [isNearestOpen, drive, comparison]
     properties:
-      distanceMeters: { type: integer, description: By road. }
-      durationSeconds: { type: integer }
-      arriveAt: { $ref: '#/components/schemas/Instant' }
-      isOpenOnArrival: { type: boolean, nullable: true, description: Null when the hours are unknown. }
-      isNearestOpen: { type: boolean }
+      isNearestOpen: { type: boolean, description: Among the stations with a fresh price for the fuel. }
+      drive:
+        description: Null when the street data gives no car route.
+        type: object
+        nullable: true
+        required: [distanceMeters, durationSeconds, arriveAt, isOpenOnArrival]
+        properties:
+          distanceMeters: { type: integer }
+          durationSeconds: { type: integer }
+          arriveAt: { $ref: '#/components/schemas/Instant' }
+          isOpenOnArrival: { type: boolean, nullable: true, description: Null when the hours are unknown. }
       comparison:
-        description: Null when this station is the nearest open one, has no price, or no open station is within 10 km.
+        description: Null without a drive, a price, or another open station that is nearer and within 10 km.
         type: object
         nullable: true
         required: [nearestStation, extraDistanceMeters, priceSavingEur, detourCostEur, netSavingEur]

@@ -1,4 +1,5 @@
 import { getStationDetail, listStationsInBounds } from '../services/fuel.service.js';
+import { getFuelDetour } from '../services/fuelDetour.service.js';
 import { listCheapestStations } from '../services/fuelRanking.service.js';
 import { parseBounds } from '../utils/geometry.js';
 
@@ -15,5 +16,11 @@ export function registerFuelRoutes(app, context) {
 
   app.get('/fuel/:id', (request, response) => {
     response.json(getStationDetail(context, request.params.id));
+  });
+
+  app.get('/fuel/:id/detour', async (request, response) => {
+    const { lat, lng, fuel: fuelType, litresPerFill, litresPer100Km } = request.query;
+    const trip = { stationId: request.params.id, position: { lat, lng }, fuelType };
+    response.json(await getFuelDetour(context, { ...trip, litresPerFill, litresPer100Km }));
   });
 }
