@@ -25,6 +25,8 @@ describe('record fields', () => {
     ['text', '  Garage\u00a0 Nord ', 'Garage Nord'],
     ['text', 'NULL', null],
     ['id', 17, '17'],
+    ['text', 'Nord\0', 'Nord'],
+    ['id', '12.0', '12'],
     ['id', '007', '007'],
     ['decimal', '1,789', 1.789],
     ['decimal', '22 kW', 22],
@@ -47,7 +49,7 @@ describe('record fields', () => {
   });
 
   it.each([
-    ['id', '', 'is empty'],
+    ['id', '', 'counts as empty'],
     ['id', '1,23457E+11', 'shortened by a spreadsheet'],
     ['decimal', '1,7,8', 'is not a number'],
     ['integer', '1.000', 'is ambiguous'],

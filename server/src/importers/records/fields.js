@@ -28,7 +28,7 @@ export function createField(parseText, { isRequired = false, aliases = [] } = {}
       return parseText(text);
     }
     if (isRequired) {
-      throw new ValueError('is empty, but the field is required');
+      throw new ValueError('counts as empty, but the field is required');
     }
     return null;
   }
@@ -43,7 +43,8 @@ export function createTextField({ maxLength = DEFAULT_MAX_TEXT_LENGTH, ...option
     return text
       .normalize()
       .replace(/\r\n?/g, '\n')
-      .replace(/[^\S\n]+/g, ' ');
+      .replace(/[^\S\n]+/g, ' ')
+      .replace(/[^\P{Cc}\n]/gu, '');
   }, options);
 }
 
@@ -57,7 +58,8 @@ export function createIdField(options) {
       if (SHORTENED_NUMBER.test(text)) {
         throw new ValueError('was shortened by a spreadsheet; format the column as text and export again');
       }
-      return text.normalize();
+      // Data frames write the ID 12 as 12.0.
+      return text.normalize().replace(/^(\d+)\.0$/, '$1');
     },
     { isRequired: true, ...options },
   );
