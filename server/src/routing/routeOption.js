@@ -1,0 +1,38 @@
+import { formatEpochSeconds } from './transit/serviceDays.js';
+
+export const parseEpochSeconds = instant => Date.parse(instant) / 1000;
+
+const describeEndpoint = ({ name = null, lat, lng, platform = null }) => ({ name, lat, lng, platform });
+
+/**
+ * Returns the API's RouteLeg for a way by car, bike or on foot. `way` is `{ mode, from, to, durationSeconds,
+ * distanceMeters, polyline, mainRoadName }`; without a polyline it is an estimate.
+ */
+export function createStreetLeg(way, departEpochSeconds) {
+  const { mode, from, to, durationSeconds, distanceMeters, polyline = null, mainRoadName = null } = way;
+  return {
+    mode,
+    from: describeEndpoint(from),
+    to: describeEndpoint(to),
+    departAt: formatEpochSeconds(departEpochSeconds),
+    arriveAt: formatEpochSeconds(departEpochSeconds + durationSeconds),
+    durationSeconds,
+    distanceMeters,
+    polyline,
+    isEstimated: polyline === null,
+    mainRoadName,
+  };
+}
+
+export function createRouteOption(mode, legs) {
+  const { departAt } = legs[0];
+  const { arriveAt } = legs.at(-1);
+  return {
+    mode,
+    departAt,
+    arriveAt,
+    durationSeconds: parseEpochSeconds(arriveAt) - parseEpochSeconds(departAt),
+    distanceMeters: legs.reduce((sum, leg) => sum + leg.distanceMeters, 0),
+    legs,
+  };
+}
