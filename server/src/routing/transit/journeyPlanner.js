@@ -4,6 +4,7 @@ import { SEARCH_HORIZON_SECONDS } from './connectionWindow.js';
 import { createBackwardDirection, createForwardDirection } from './scanDirection.js';
 
 const MAX_RIDE_COUNT = 8;
+const MIN_SECONDS_GAINED_PER_CHANGE = 10 * 60;
 const FEWER_CHANGES_SLACK_SECONDS = 15 * 60;
 
 function createRide(window, { firstConnectionIndex, lastConnectionIndex }) {
@@ -15,6 +16,18 @@ function createRide(window, { firstConnectionIndex, lastConnectionIndex }) {
     firstCallIndex: window.callIndexes[firstConnectionIndex],
     lastCallIndex: window.callIndexes[lastConnectionIndex] + 1,
   };
+}
+
+/** Whether one of `journeys` arrives as early with fewer changes, and leaves only a little sooner for it. */
+function hasNeedlessChange(journey, journeys) {
+  return journeys.some(other => {
+    const extraChangeCount = journey.rides.length - other.rides.length;
+    return (
+      extraChangeCount > 0 &&
+      other.arriveEpochSeconds <= journey.arriveEpochSeconds &&
+      journey.departEpochSeconds - other.departEpochSeconds < extraChangeCount * MIN_SECONDS_GAINED_PER_CHANGE
+    );
+  });
 }
 
 /**
@@ -66,7 +79,8 @@ export function planJourneys(timetable, { origins, destinations, departEpochSeco
     });
     startTime = fastestJourney.departEpochSeconds - window.startEpochSeconds + 1;
   }
-  return [...journeysByKey.values()].sort(
-    (first, second) => first.arriveEpochSeconds - second.arriveEpochSeconds,
-  );
+  const journeys = [...journeysByKey.values()];
+  return journeys
+    .filter(journey => !hasNeedlessChange(journey, journeys))
+    .sort((first, second) => first.arriveEpochSeconds - second.arriveEpochSeconds);
 }
