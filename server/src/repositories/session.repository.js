@@ -44,3 +44,7 @@ export function deleteSupersededRefreshTokens(database, { sessionId, tokenHash }
      WHERE session_id = :sessionId AND token_hash <> :tokenHash AND parent_token_hash IS NOT :tokenHash`,
   ).run({ sessionId, tokenHash });
 }
+
+export function deleteSessionsOfUser(database, { userId, keptSessionId = null }) {
+  getStatement(database, 'DELETE FROM sessions WHERE user_id = ? AND id IS NOT ?').run(userId, keptSessionId);
+}

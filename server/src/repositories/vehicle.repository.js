@@ -24,3 +24,17 @@ export function insertVehicle(database, vehicle) {
      VALUES (:id, :userId, :plate, :make, :model, :fuelType, :year, :inspectionMonth, :createdAt)`,
   ).run(vehicle);
 }
+
+export function updateVehicle(database, vehicle) {
+  getStatement(
+    database,
+    `UPDATE vehicles
+     SET plate = :plate, make = :make, model = :model, fuel_type = :fuelType, year = :year,
+       inspection_month = :inspectionMonth
+     WHERE id = :id`,
+  ).run(vehicle);
+}
+
+export function deleteVehicle(database, vehicleId) {
+  getStatement(database, 'DELETE FROM vehicles WHERE id = ?').run(vehicleId);
+}

@@ -2,7 +2,7 @@ import { ForbiddenError } from '../errors.js';
 import { findMembershipOfUser } from '../repositories/membership.repository.js';
 import { getViennaDate } from '../utils/calendar.js';
 
-const NO_MEMBERSHIP = { memberNumber: null, status: 'none', validUntil: null, hasTravelCover: false };
+export const NO_MEMBERSHIP = { memberNumber: null, status: 'none', validUntil: null, hasTravelCover: false };
 
 /** The stored status, except that an active membership expires after its `validUntil` day in Vienna. */
 export function getEffectiveStatus({ status, validUntil }, now) {
