@@ -160,7 +160,18 @@ schemas:
   Profile:
     type: object
     required:
-      [id, email, displayName, phone, role, isReporter, isReporterBlocked, createdAt, memberNumber, membership]
+      [
+        id,
+        email,
+        displayName,
+        phone,
+        role,
+        isReporter,
+        isReporterBlocked,
+        createdAt,
+        memberNumber,
+        membership,
+      ]
     properties:
       id: { type: string }
       email: { type: string }

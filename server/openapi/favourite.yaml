@@ -55,7 +55,41 @@ paths:
       responses:
         '204': { description: The favourite is deleted. }
         default: { $ref: '#/components/responses/Error' }
+  /favourites/summaries:
+    post:
+      operationId: listFavouriteSummaries
+      description: Reads only; a POST keeps the list out of the URL. Saved routes come from /me/routes.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [targets]
+              properties:
+                targets: { $ref: '#/components/schemas/FavouriteTargets' }
+      responses:
+        '200':
+          description: The targets that exist, in the order of the request.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/FavouriteSummary' } }
+        default: { $ref: '#/components/responses/Error' }
 schemas:
+  FavouriteSummary:
+    description: Has the one property that targetType names.
+    type: object
+    required: [targetType, targetId]
+    properties:
+      targetType: { $ref: '#/components/schemas/FavouriteTargetType' }
+      targetId: { type: string }
+      station: { $ref: '#/components/schemas/FuelStationSummary' }
   FavouriteTargetType: { type: string, enum: [station, garage, partner, route, charger] }
   FavouriteTarget:
     type: object

@@ -58,7 +58,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: removeVehicle
-      description: Answers 409 vehicle_has_open_case during an open breakdown case.
+      description: Answers 409 vehicle_in_open_case during an open breakdown case.
       parameters:
         - { $ref: '#/components/parameters/Id' }
       responses:

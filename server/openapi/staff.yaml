@@ -4,7 +4,13 @@ paths:
       operationId: searchMembers
       description: Matches a name, the start of a member number, e-mail address or plate, or a whole phone number.
       parameters:
-        - { name: query, in: query, required: true, allowReserved: true, schema: { type: string, minLength: 2, maxLength: 100 } }
+        - {
+            name: query,
+            in: query,
+            required: true,
+            allowReserved: true,
+            schema: { type: string, minLength: 2, maxLength: 100 },
+          }
       responses:
         '200':
           description: At most 50 members and accounts without a membership.
@@ -246,7 +252,8 @@ schemas:
     required: [kind, rowCount, lastImport, maxAgeMinutes, isOverdue]
     properties:
       kind: { type: string }
-      rowCount: { type: integer, nullable: true, description: null where the data is not in the main database. }
+      rowCount:
+        { type: integer, nullable: true, description: null where the data is not in the main database. }
       lastImport:
         type: object
         nullable: true

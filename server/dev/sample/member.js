@@ -10,7 +10,9 @@ import { importSampleFile } from './sampleImport.js';
 
 const UNCLAIMED_MEMBER_COUNT = 2000;
 const FIRST_NAMES = 'Anna Lukas Marie Tobias Sophie Jakob Lena David Katharina Florian Elif Milan'.split(' ');
-const LAST_NAMES = 'Gruber Huber Bauer Wagner Müller Pichler Steiner Moser Mayer Hofer Novak Yilmaz'.split(' ');
+const LAST_NAMES = 'Gruber Huber Bauer Wagner Müller Pichler Steiner Moser Mayer Hofer Novak Yilmaz'.split(
+  ' ',
+);
 
 const MEMBERSHIP_PRODUCT = {
   productType: 'membership',
@@ -72,7 +74,13 @@ function addHousehold({ database, clock }, { userId, validUntil }) {
   const today = dayjs(clock.now());
   for (const [firstName, ageMonths] of Object.entries({ Mia: 136, Jonas: 89 })) {
     const birthDate = formatDate(today.subtract(ageMonths, 'month'));
-    saveFamilyMember(database, { id: `sample-${firstName}`, userId, firstName, birthDate, coveredUntil: validUntil });
+    saveFamilyMember(database, {
+      id: `sample-${firstName}`,
+      userId,
+      firstName,
+      birthDate,
+      coveredUntil: validUntil,
+    });
   }
   const [vehicle] = listVehicles(database, userId);
   updateVehicle(database, { ...vehicle, inspectionMonth: today.add(2, 'month').format('YYYY-MM') });

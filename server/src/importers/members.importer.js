@@ -105,7 +105,11 @@ export async function importMembers({ database }, options) {
     await writeInBatches(database, claimableEmails, email => claimMembership(database, email));
     const duplicates = listDuplicateEmails(database);
     return {
-      counts: { ...counts, 'accounts linked': claimableEmails.length, 'duplicate addresses': duplicates.length },
+      counts: {
+        ...counts,
+        'accounts linked': claimableEmails.length,
+        'duplicate addresses': duplicates.length,
+      },
       notices: [...notices, ...describeDuplicates(duplicates)],
     };
   } finally {

@@ -18,9 +18,8 @@ export function insertFavourite(database, favourite) {
 }
 
 export function deleteFavourite(database, { userId, targetType, targetId }) {
-  getStatement(database, 'DELETE FROM favourites WHERE user_id = ? AND target_type = ? AND target_id = ?').run(
-    userId,
-    targetType,
-    targetId,
-  );
+  getStatement(
+    database,
+    'DELETE FROM favourites WHERE user_id = ? AND target_type = ? AND target_id = ?',
+  ).run(userId, targetType, targetId);
 }

@@ -61,9 +61,10 @@ export function listClaimableEmails(database) {
 export function claimMembership(database, email) {
   const claim = getStatement(database, `${CLAIMABLE_MEMBERSHIPS} AND users.email = ?`).get(email);
   if (claim) {
-    getStatement(database, 'UPDATE memberships SET user_id = :userId WHERE member_number = :memberNumber').run(
-      claim,
-    );
+    getStatement(
+      database,
+      'UPDATE memberships SET user_id = :userId WHERE member_number = :memberNumber',
+    ).run(claim);
   }
 }
 

@@ -1,7 +1,12 @@
 import { listFavourites } from '../repositories/favourite.repository.js';
 import { addFavourite, removeFavourite, syncFavourites } from '../services/favourite.service.js';
+import { listFavouriteSummaries } from '../services/favouriteSummary.service.js';
 
 export function registerFavouriteRoutes(app, context) {
+  app.post('/favourites/summaries', (request, response) => {
+    response.json({ items: listFavouriteSummaries(context, request.body.targets) });
+  });
+
   app.get('/me/favourites', (request, response) => {
     response.json({ items: listFavourites(context.database, request.user.id) });
   });

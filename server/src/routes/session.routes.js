@@ -1,6 +1,11 @@
 import { createMailRequestLimiter } from '../middlewares/accountLimits.js';
 import { createSignInLimiter } from '../middlewares/requestLimits.js';
-import { confirmPasswordReset, confirmSignUp, requestPasswordReset, requestSignUp } from '../services/registration.service.js';
+import {
+  confirmPasswordReset,
+  confirmSignUp,
+  requestPasswordReset,
+  requestSignUp,
+} from '../services/registration.service.js';
 import { endSession, refreshSession, signIn } from '../services/session.service.js';
 
 export function registerSessionRoutes(app, context) {

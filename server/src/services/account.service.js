@@ -8,6 +8,7 @@ import {
   updatePasswordHash,
 } from '../repositories/user.repository.js';
 import { deleteVerificationCodesOf } from '../repositories/verificationCode.repository.js';
+import { requireUserWithoutOpenCase } from './openCase.service.js';
 import { hashPassword, verifyPassword } from './password.service.js';
 
 // A field error, not a 401: the app answers a 401 by refreshing its tokens.
@@ -18,12 +19,11 @@ async function checkCurrentPassword(database, { email, currentPassword }) {
 }
 
 /** Ends every session of the user except `keptSessionId`. */
-export function replacePasswordHash({ database, events }, { userId, passwordHash, keptSessionId }) {
+export function replacePasswordHash({ database }, { userId, passwordHash, keptSessionId }) {
   runInTransaction(database, () => {
     updatePasswordHash(database, { userId, passwordHash });
     deleteSessionsOfUser(database, { userId, keptSessionId });
   });
-  events.emit('sessionsEnded', { userId });
 }
 
 export async function changePassword(context, user, { currentPassword, newPassword }) {
@@ -33,12 +33,13 @@ export async function changePassword(context, user, { currentPassword, newPasswo
   replacePasswordHash(context, { userId: user.id, passwordHash, keptSessionId: user.sessionId });
 }
 
-export async function deleteAccount({ database, events }, userId, { currentPassword }) {
+export async function deleteAccount(context, userId, { currentPassword }) {
+  const { database } = context;
   const { email } = findUser(database, userId);
   await checkCurrentPassword(database, { email, currentPassword });
   runInTransaction(database, () => {
+    requireUserWithoutOpenCase(context, userId);
     deleteVerificationCodesOf(database, email);
     deleteUser(database, userId);
   });
-  events.emit('sessionsEnded', { userId });
 }

@@ -6,6 +6,9 @@ const MAX_AGE_MINUTES_BY_KIND = { 'fuel-prices': 60, traffic: 30, 'traffic-flow'
 
 // The street graph and the timetable are files of their own; their last import states their size.
 const TABLE_BY_KIND = {
+  'fuel-prices': 'official_prices',
+  garages: 'garages',
+  chargers: 'chargers',
   members: 'memberships',
 };
 

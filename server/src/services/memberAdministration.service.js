@@ -42,7 +42,11 @@ function createRecordForUser(database, user, memberNumber) {
     throw new InvalidFieldError('memberNumber', 'required', 'memberNumber is required for a new membership');
   }
   if (findMembershipRecord(database, memberNumber)) {
-    throw new InvalidFieldError('memberNumber', 'member_number_taken', `memberNumber ${memberNumber} is in use`);
+    throw new InvalidFieldError(
+      'memberNumber',
+      'member_number_taken',
+      `memberNumber ${memberNumber} is in use`,
+    );
   }
   const { id: userId, email, displayName } = user;
   const record = { ...NO_MEMBERSHIP, memberNumber, userId, email, displayName };
@@ -100,7 +104,13 @@ function normalizeProduct({ type, name, description, validFrom = null, validUnti
   if (validFrom && validUntil && validUntil < validFrom) {
     throw new InvalidFieldError('validUntil', 'before_valid_from', 'validUntil is before validFrom');
   }
-  return { type: type.trim(), name: name.trim(), description: description?.trim() || null, validFrom, validUntil };
+  return {
+    type: type.trim(),
+    name: name.trim(),
+    description: description?.trim() || null,
+    validFrom,
+    validUntil,
+  };
 }
 
 function getProduct(database, record, productId) {

@@ -39,7 +39,11 @@ function getMemberSummary({ database, clock }, memberId) {
     phone,
     isReporter,
     isReporterBlocked,
-    membership: { status: getEffectiveStatus({ status, validUntil }, clock.now()), validUntil, hasTravelCover },
+    membership: {
+      status: getEffectiveStatus({ status, validUntil }, clock.now()),
+      validUntil,
+      hasTravelCover,
+    },
   };
 }
 

@@ -8,6 +8,7 @@ import {
   listVehicles,
   updateVehicle,
 } from '../repositories/vehicle.repository.js';
+import { requireVehicleWithoutOpenCase } from './openCase.service.js';
 
 const MAX_VEHICLE_COUNT = 20;
 
@@ -46,7 +47,10 @@ export function addVehicle({ database, clock }, userId, input) {
 }
 
 export function changeVehicle(context, vehicleKey, changes) {
-  const vehicle = normalizeVehicle({ ...getOwnVehicle(context, vehicleKey), ...changes }, context.clock.now());
+  const vehicle = normalizeVehicle(
+    { ...getOwnVehicle(context, vehicleKey), ...changes },
+    context.clock.now(),
+  );
   updateVehicle(context.database, vehicle);
   return vehicle;
 }
@@ -55,6 +59,7 @@ export function removeVehicle(context, vehicleKey) {
   const { database } = context;
   runInTransaction(database, () => {
     const vehicle = getOwnVehicle(context, vehicleKey);
+    requireVehicleWithoutOpenCase(context, vehicleKey);
     deleteVehicle(database, vehicle.id);
   });
 }

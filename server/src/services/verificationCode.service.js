@@ -23,7 +23,11 @@ function hashCode(config, code) {
 function storeCode({ config, database, clock }, { email, purpose, code }) {
   deleteVerificationCodesBefore(database, dayjs(clock.now()).subtract(24, 'hour').toISOString());
   if (listVerificationCodes(database, { email, purpose }).length >= MAX_CODES_PER_DAY) {
-    throw new HttpError(429, 'too_many_codes', `Limit of ${MAX_CODES_PER_DAY} codes a day for email exceeded`);
+    throw new HttpError(
+      429,
+      'too_many_codes',
+      `Limit of ${MAX_CODES_PER_DAY} codes a day for email exceeded`,
+    );
   }
   return insertVerificationCode(database, {
     email,
