@@ -90,6 +90,9 @@ schemas:
       targetType: { $ref: '#/components/schemas/FavouriteTargetType' }
       targetId: { type: string }
       station: { $ref: '#/components/schemas/FuelStationSummary' }
+      garage: { $ref: '#/components/schemas/Garage' }
+      charger: { $ref: '#/components/schemas/Charger' }
+      partner: { $ref: '#/components/schemas/PartnerBranch' }
   FavouriteTargetType: { type: string, enum: [station, garage, partner, route, charger] }
   FavouriteTarget:
     type: object

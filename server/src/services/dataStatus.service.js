@@ -9,7 +9,12 @@ const TABLE_BY_KIND = {
   'fuel-prices': 'official_prices',
   garages: 'garages',
   chargers: 'chargers',
+  cameras: 'traffic_cameras',
+  partners: 'partner_branches',
   members: 'memberships',
+  zones: 'zones',
+  'traffic-flow': 'traffic_flow_segments',
+  traffic: 'traffic_events',
 };
 
 export function listDataStatus({ database, clock }) {
