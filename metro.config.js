@@ -7,15 +7,10 @@ function createDirectoryPattern(directoryName) {
   return new RegExp(`^${prefix.replace(/[^\w]/g, '\\$&')}`);
 }
 
+// The default configuration inlines requires, so a module is evaluated when it is first used.
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
   resolver: {
     // Not part of the phone app; the server's data directory also changes constantly.
     blockList: ['server', 'console', '.cache', 'test-results'].map(createDirectoryPattern),
-  },
-  transformer: {
-    // Evaluates a module, and so a screen, when it is first used instead of at start.
-    getTransformOptions: async () => ({
-      transform: { experimentalImportSupport: true, inlineRequires: true },
-    }),
   },
 });

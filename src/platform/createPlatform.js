@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { createConnectivity } from './connectivity';
 import DateTimePickerDialog from './DateTimePickerDialog';
-import { appearance, appState, haptics, locale } from './deviceState';
+import { appearance, appState, backButton, haptics, locale } from './deviceState';
 import { createGeofences } from './geofences';
 import { imagePicker } from './imagePicker';
 import { createKeychain } from './keychain';
@@ -30,10 +30,12 @@ export function createPlatform({ apiBaseUrl, buildConfig }) {
     DateTimePicker: DateTimePickerDialog,
     appearance,
     appState,
+    backButton,
     connectivity: createConnectivity(apiBaseUrl),
     createPushService,
     geofences: createGeofences(),
     haptics,
+    httpAdapter: 'xhr',
     imagePicker,
     keychain: createKeychain(AsyncStorage),
     linking: createLinking(),

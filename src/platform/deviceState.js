@@ -1,4 +1,4 @@
-import { Appearance, AppState } from 'react-native';
+import { Appearance, AppState, BackHandler } from 'react-native';
 import { trigger as triggerHapticFeedback } from 'react-native-haptic-feedback';
 import { findBestLanguageTag } from 'react-native-localize';
 
@@ -23,6 +23,17 @@ export const appState = {
       if (state !== 'inactive') {
         listener(state === 'active');
       }
+    });
+    return () => subscription.remove();
+  },
+};
+
+export const backButton = {
+  /** While `listener` is subscribed, it receives Android's back press in place of the navigator. */
+  subscribe(listener) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
     });
     return () => subscription.remove();
   },

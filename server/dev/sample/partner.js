@@ -1,13 +1,9 @@
-import CheapRuler from 'cheap-ruler';
 import { stringify } from 'csv-stringify/sync';
-import { SAMPLE_CITIES } from './network/cities.js';
+import { listSampleLocations } from './locations.js';
 import { createRandom } from './random.js';
 import { importSampleFile } from './sampleImport.js';
-import { AUSTRIAN_TOWNS } from './towns.js';
 
 const BRANCH_COUNT = 1600;
-const RESIDENTS_PER_BRANCH = 6000;
-const SMALL_TOWN_RADIUS_METERS = 900;
 
 const SHOP_HOURS = 'Mo-Fr 09:00-18:30; Sa 09:00-17:00; Su,PH off';
 const WORKSHOP_HOURS = 'Mo-Th 07:30-12:00,13:00-17:00; Fr 07:30-15:00; Sa,Su,PH off';
@@ -42,16 +38,6 @@ const PARTNERS = [
   openingHours,
 }));
 
-const STREET_NAMES = [
-  'Hauptstraße',
-  'Bahnhofstraße',
-  'Marktplatz',
-  'Schulgasse',
-  'Gewerbepark',
-  'Lindenallee',
-  'Mühlgasse',
-];
-
 // A few steps from the preview's default position, but outside the alert radius.
 const FEATURED_BRANCH = {
   ...PARTNERS[0],
@@ -60,32 +46,16 @@ const FEATURED_BRANCH = {
   lng: 16.4061,
 };
 
-/** One entry for each branch: every town has at least one, a city one for every RESIDENTS_PER_BRANCH residents. */
-function listBranchTowns() {
-  return AUSTRIAN_TOWNS.flatMap(town => {
-    const city = SAMPLE_CITIES.find(({ name }) => name === town.name);
-    const area = { radiusMeters: SMALL_TOWN_RADIUS_METERS, ...town, ...city };
-    return Array(Math.ceil(town.population / RESIDENTS_PER_BRANCH)).fill(area);
-  }).slice(0, BRANCH_COUNT - 1);
-}
-
-function createBranch(random, town) {
-  const [lng, lat] = new CheapRuler(town.lat, 'meters').destination(
-    [town.lng, town.lat],
-    town.radiusMeters * random.nextFraction() ** 0.7,
-    random.nextNumber(-180, 180),
-  );
-  return {
-    ...random.pickItem(PARTNERS),
-    address: `${random.pickItem(STREET_NAMES)} ${random.nextInteger(1, 80)}, ${town.name}`,
-    lat: lat.toFixed(5),
-    lng: lng.toFixed(5),
-  };
-}
-
 export async function loadPartnerSamples(context) {
   const random = createRandom('partners');
-  const branches = [FEATURED_BRANCH, ...listBranchTowns().map(town => createBranch(random, town))];
+  const locations = listSampleLocations(random, { countPerSquareKilometer: 1.6, townCount: BRANCH_COUNT });
+  const otherBranches = locations.map(({ address, lat, lng }) => ({
+    ...random.pickItem(PARTNERS),
+    address,
+    lat,
+    lng,
+  }));
+  const branches = [FEATURED_BRANCH, ...otherBranches].slice(0, BRANCH_COUNT);
   const rows = branches.map((branch, index) => ({ id: `branch-${index + 1}`, ...branch }));
   await importSampleFile(context, 'partners', {
     fileName: 'partners.csv',

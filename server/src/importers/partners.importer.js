@@ -1,5 +1,10 @@
-import { isValidOpeningHours } from '../utils/openingHours.js';
-import { createIdField, createTextField, readRecordsById, replaceSourceRows } from './records/index.js';
+import {
+  createIdField,
+  createTextField,
+  listHoursNotices,
+  readRecordsById,
+  replaceSourceRows,
+} from './records/index.js';
 
 const BRANCH_FORMAT = {
   hasPosition: true,
@@ -13,22 +18,8 @@ const BRANCH_FORMAT = {
   },
 };
 
-function describeUnreadableHours(branches) {
-  const affectedBranches = branches.filter(
-    ({ openingHours }) => openingHours && !isValidOpeningHours(openingHours),
-  );
-  if (affectedBranches.length === 0) {
-    return [];
-  }
-  const [{ id, openingHours }] = affectedBranches;
-  return [
-    `Branches whose openingHours are not in OpenStreetMap syntax and show as unknown: ${affectedBranches.length} ` +
-      `(first: id "${id}", "${openingHours}")`,
-  ];
-}
-
 export async function importPartners(context, options) {
   const { records, notices } = await readRecordsById(options, BRANCH_FORMAT);
   const counts = await replaceSourceRows(context, { ...options, table: 'partner_branches', rows: records });
-  return { counts, notices: [...notices, ...describeUnreadableHours(records)] };
+  return { counts, notices: [...notices, ...listHoursNotices(records)] };
 }

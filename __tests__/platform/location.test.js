@@ -1,0 +1,96 @@
+import { emitNativeEvent, nativeModules } from './support/nativeModules';
+import { createLocation } from '../../src/platform/location';
+
+const NOW_MS = Date.parse('2027-01-12T09:00:00Z');
+const HOUR_MS = 3_600_000;
+
+function emitFix(latitude, timestamp) {
+  emitNativeEvent('geolocationDidChange', { coords: { latitude, longitude: 16.4, accuracy: 12 }, timestamp });
+}
+
+/** `result` resolves to the position or to the error's code. */
+async function startRequest({ permissionStatus = 'granted', maximumAgeMs = 0 } = {}) {
+  const location = createLocation({ check: async () => permissionStatus });
+  const result = location.getCurrentPosition({ maximumAgeMs }).catch(error => error.code);
+  await jest.advanceTimersByTimeAsync(0);
+  return { result };
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW_MS });
+  jest.clearAllMocks();
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+it('skips a cached fix from an hour ago and waits for a new one', async () => {
+  const { result } = await startRequest();
+
+  emitFix(47.0, NOW_MS - HOUR_MS);
+  emitFix(48.2, NOW_MS);
+
+  expect(await result).toEqual({ lat: 48.2, lng: 16.4, accuracyMeters: 12, timestampMs: NOW_MS });
+});
+
+it('accepts a cached fix within maximumAgeMs', async () => {
+  const { result } = await startRequest({ maximumAgeMs: 60_000 });
+
+  emitFix(47.0, NOW_MS - 30_000);
+
+  expect(await result).toMatchObject({ lat: 47.0 });
+});
+
+it('accepts live fixes on a phone whose clock runs ahead', async () => {
+  const { result } = await startRequest();
+
+  emitFix(48.1, NOW_MS - HOUR_MS);
+  emitFix(48.2, NOW_MS - HOUR_MS + 1000);
+
+  expect(await result).toMatchObject({ lat: 48.2 });
+});
+
+it('serves concurrent requests from one native watch', async () => {
+  const first = await startRequest();
+  const second = await startRequest();
+
+  emitFix(48.2, NOW_MS);
+
+  expect([await first.result, await second.result]).toMatchObject([{ lat: 48.2 }, { lat: 48.2 }]);
+  expect(nativeModules.RNCGeolocation.startObserving).toHaveBeenCalledTimes(1);
+});
+
+it('times out after 15 seconds and stops the watch', async () => {
+  const { result } = await startRequest();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await result).toBe('timeout');
+  expect(nativeModules.RNCGeolocation.stopObserving).toHaveBeenCalledTimes(1);
+});
+
+it('keeps waiting when the system is still searching', async () => {
+  const { result } = await startRequest();
+
+  emitNativeEvent('geolocationError', { code: 2, message: 'Location not available' });
+  emitFix(48.2, NOW_MS);
+
+  expect(await result).toMatchObject({ lat: 48.2 });
+});
+
+it('reports unavailable when no fix follows such an error', async () => {
+  const { result } = await startRequest();
+
+  emitNativeEvent('geolocationError', { code: 2, message: 'Location not available' });
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(await result).toBe('unavailable');
+});
+
+it('starts no native watch without the permission', async () => {
+  const { result } = await startRequest({ permissionStatus: 'blocked' });
+
+  expect(await result).toBe('denied');
+  expect(nativeModules.RNCGeolocation.startObserving).not.toHaveBeenCalled();
+});
