@@ -1,0 +1,108 @@
+import axios from 'axios';
+import { REQUEST_TIMEOUT_MS } from '../config/constants';
+import { isServerError } from './apiError';
+
+const NO_CONTENT_STATUS = 204;
+
+const hasErrorCode = (error, code) => isServerError(error.response) && error.response.data.code === code;
+
+/** A captive portal or a cut-off response arrives as 200 with a body that is not JSON. */
+function requireJsonBody(response) {
+  if (response.status !== NO_CONTENT_STATUS && (typeof response.data !== 'object' || response.data === null)) {
+    throw new axios.AxiosError('The response body is not JSON', axios.AxiosError.ERR_BAD_RESPONSE);
+  }
+  return response;
+}
+
+function createAxiosInstance({ apiBaseUrl, httpAdapter }) {
+  const instance = axios.create({
+    baseURL: apiBaseUrl,
+    adapter: httpAdapter,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+  });
+  instance.interceptors.response.use(requireJsonBody);
+  return instance;
+}
+
+/** Calls `onSessionExpired` only when our server refuses the refresh token; any other failure keeps the session. */
+export function createHttpClient({ platform, onSessionExpired }) {
+  const { keychain } = platform;
+  const client = createAxiosInstance(platform);
+  const anonymousClient = createAxiosInstance(platform);
+  let storedTokens;
+  let pendingRefresh = null;
+
+  async function getTokens() {
+    if (storedTokens === undefined) {
+      const keychainTokens = await keychain.getTokens();
+      // A sign-in or sign-out during the read is newer than what was read.
+      storedTokens = storedTokens === undefined ? keychainTokens : storedTokens;
+    }
+    return storedTokens;
+  }
+
+  async function setTokens(tokens) {
+    storedTokens = tokens;
+    await (tokens ? keychain.setTokens(tokens) : keychain.clearTokens());
+  }
+
+  async function requestNewTokens(refreshToken) {
+    try {
+      return (await anonymousClient.post('/auth/refresh', { refreshToken })).data;
+    } catch (error) {
+      if (hasErrorCode(error, 'invalid_refresh_token')) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
+  async function exchangeTokens() {
+    const oldTokens = await getTokens();
+    const newTokens = oldTokens && (await requestNewTokens(oldTokens.refreshToken));
+    if (storedTokens !== oldTokens) {
+      // The user signed out or changed accounts meanwhile.
+      return null;
+    }
+    await setTokens(newTokens);
+    if (!newTokens) {
+      onSessionExpired();
+    }
+    return newTokens?.accessToken ?? null;
+  }
+
+  /** Concurrent callers share one refresh. Resolves to null when the session has ended. */
+  function refreshAccessToken() {
+    pendingRefresh ??= exchangeTokens().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  }
+
+  async function getAccessToken() {
+    return (await getTokens())?.accessToken ?? null;
+  }
+
+  client.interceptors.request.use(async config => {
+    const accessToken = await getAccessToken();
+    if (accessToken) {
+      config.headers.Authorization = `Bearer ${accessToken}`;
+    }
+    return config;
+  });
+
+  client.interceptors.response.use(null, async error => {
+    if (!hasErrorCode(error, 'unauthorized') || error.config.isRetry) {
+      throw error;
+    }
+    const accessToken = await getAccessToken();
+    const wasRefreshedMeanwhile = accessToken && error.config.headers.Authorization !== `Bearer ${accessToken}`;
+    if (!wasRefreshedMeanwhile && !(await refreshAccessToken())) {
+      throw error;
+    }
+    return client.request({ ...error.config, isRetry: true });
+  });
+
+  return { request: client.request, getTokens, setTokens, getAccessToken, refreshAccessToken };
+}

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE } from '../../config/theme';
+import PressableArea from './PressableArea';
+import ThemedIcon from './ThemedIcon';
+import ThemedText from './ThemedText';
+
+const DEFAULT_ICONS = {
+  primary: 'information',
+  neutral: 'information',
+  success: 'check-circle',
+  warning: 'alert',
+  error: 'alert-circle',
+};
+
+export default function NoticeBanner({ text, tone = 'warning', icon = DEFAULT_ICONS[tone], actionLabel, onAction, style }) {
+  const { colors } = useTheme();
+  const { color, background } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
+      <ThemedIcon name={icon} size={20} color={color} />
+      <View style={styles.content}>
+        <ThemedText role={tone === 'error' ? 'alert' : undefined} aria-live="polite" variant="label" color={color} style={styles.text}>
+          {text}
+        </ThemedText>
+        {onAction && (
+          <PressableArea onPress={onAction} style={styles.action}>
+            <ThemedText variant="label" color={color} isBold>
+              {actionLabel}
+            </ThemedText>
+          </PressableArea>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  text: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
+  action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+});

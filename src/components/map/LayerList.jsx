@@ -1,0 +1,37 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { SPACING } from '../../config/theme';
+import QueryView from '../common/QueryView';
+
+const RowDivider = () => <Divider bold />;
+
+/**
+ * The list in the map sheet, with the loading, error and offline states of `query`.
+ * `Row` is a memoized component that receives `{ item }`; `emptyState` shows when `items` is empty.
+ */
+export default function LayerList({ query, items, header, Row, emptyState }) {
+  return (
+    <BottomSheetFlatList
+      data={items}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => <Row item={item} />}
+      ItemSeparatorComponent={RowDivider}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {header}
+          <QueryView query={query} isPlain>
+            {() => items.length === 0 && emptyState}
+          </QueryView>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: 20, paddingBottom: SPACING.xl },
+  header: { gap: SPACING.sm },
+});

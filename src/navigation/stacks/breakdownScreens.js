@@ -1,0 +1,1 @@
+export const BREAKDOWN_SCREENS = [];

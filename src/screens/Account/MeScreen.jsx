@@ -1,0 +1,5 @@
+import TabLayout from '../../components/layout/TabLayout';
+
+export default function MeScreen() {
+  return <TabLayout />;
+}
