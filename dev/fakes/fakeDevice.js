@@ -17,6 +17,8 @@ const DEFAULT_STATE = {
   hasExternalApps: true,
   initialUrl: null,
   initialNotificationUrl: null,
+  /** The preview's PushService: `socket` (the real one) or `scripted` (the fake). */
+  pushSource: 'socket',
   tokens: null,
   geofenceRegions: [],
   geofenceEvents: [],
@@ -29,13 +31,18 @@ const DEFAULT_STATE = {
 /** The state of a pretend phone. Tests and the preview's panel change it; the fake adapters read it. */
 export function createFakeDevice(initialState = {}) {
   const changes = createEmitter();
-  const mergeState = (state, update) => ({ ...state, ...update, permissions: { ...state.permissions, ...update.permissions } });
+  const mergeState = (state, update) => ({
+    ...state,
+    ...update,
+    permissions: { ...state.permissions, ...update.permissions },
+  });
 
   const device = {
     state: mergeState(DEFAULT_STATE, initialState),
     links: createEmitter(),
     notificationPresses: createEmitter(),
     geofenceEntries: createEmitter(),
+    pushMessages: createEmitter(),
     backPresses: createEmitter(),
     subscribe: changes.subscribe,
 
@@ -60,7 +67,11 @@ export function createFakeDevice(initialState = {}) {
     /** Like the system, it reports entries only for registered regions. */
     enterGeofence(regionId, timestampMs = Date.now()) {
       if (device.state.geofenceRegions.some(region => region.id === regionId)) {
-        device.appendItem('geofenceEvents', { eventId: `${regionId}-${Math.random()}`, regionId, timestampMs });
+        device.appendItem('geofenceEvents', {
+          eventId: `${regionId}-${Math.random()}`,
+          regionId,
+          timestampMs,
+        });
         device.geofenceEntries.emit();
       }
     },

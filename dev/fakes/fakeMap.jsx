@@ -7,7 +7,8 @@ const FITTED_ZOOM = 12;
 
 /** Draws its children as plain views. A test pans it with `fireEvent(map, 'viewportChange', viewport)`. */
 function MapView({ ref, initialCamera, onViewportChange, onPress, onLoad, style, children }) {
-  const reportCamera = camera => onViewportChange?.({ ...estimateViewport(camera, MAP_SIZE), isGesture: false });
+  const reportCamera = camera =>
+    onViewportChange?.({ ...estimateViewport(camera, MAP_SIZE), isGesture: false });
   const handleReady = useEffectEvent(() => {
     reportCamera(initialCamera);
     onLoad?.();
@@ -31,7 +32,12 @@ function MapView({ ref, initialCamera, onViewportChange, onPress, onLoad, style,
 
 function MapMarker({ accessibilityLabel, onPress, children }) {
   return (
-    <Pressable testID="map-marker" role={onPress && 'button'} aria-label={accessibilityLabel} onPress={onPress}>
+    <Pressable
+      testID="map-marker"
+      role={onPress && 'button'}
+      aria-label={accessibilityLabel}
+      onPress={onPress}
+    >
       {children}
     </Pressable>
   );

@@ -2,6 +2,7 @@ import FakeDateTimePicker from './fakeDateTimePicker';
 import { createFakeImagePicker } from './fakeImagePicker';
 import { FAKE_MAP_COMPONENTS } from './fakeMap';
 import { createFakeHttpAdapter } from './fakeNetwork';
+import { createFakePushService } from './fakePushService';
 import FakeSafeAreaProvider from './fakeSafeArea';
 
 const BUILD_CONFIG = {
@@ -12,7 +13,8 @@ const BUILD_CONFIG = {
   privacyUrl: 'https://wegwart.example/datenschutz',
 };
 
-const createCodedError = code => Object.assign(new Error(`Position request failed with code "${code}"`), { code });
+const createCodedError = code =>
+  Object.assign(new Error(`Position request failed with code "${code}"`), { code });
 
 function createLocation(device) {
   return {
@@ -59,7 +61,9 @@ function createLinking(device) {
 
 function createNotifications(device) {
   async function cancelNotification(id) {
-    device.setState({ scheduledNotifications: device.state.scheduledNotifications.filter(entry => entry.id !== id) });
+    device.setState({
+      scheduledNotifications: device.state.scheduledNotifications.filter(entry => entry.id !== id),
+    });
   }
   return {
     async show(notification) {
@@ -82,7 +86,9 @@ function createGeofences(device) {
     setRegions: async geofenceRegions => device.setState({ geofenceRegions }),
     getPendingEvents: async () => device.state.geofenceEvents,
     async acknowledgeEvents(eventIds) {
-      device.setState({ geofenceEvents: device.state.geofenceEvents.filter(event => !eventIds.includes(event.eventId)) });
+      device.setState({
+        geofenceEvents: device.state.geofenceEvents.filter(event => !eventIds.includes(event.eventId)),
+      });
     },
     subscribe: device.geofenceEntries.subscribe,
   };
@@ -99,14 +105,14 @@ function createConnectivity(device) {
 }
 
 /** A platform object with the shape of src/platform's, backed by `device`. */
-export function createFakePlatform({ device, apiBaseUrl, storage, createPushService, mapComponents = FAKE_MAP_COMPONENTS }) {
+export function createFakePlatform({ device, apiBaseUrl, storage, mapComponents = FAKE_MAP_COMPONENTS }) {
   return {
     apiBaseUrl,
     appVersion: '0.1.0',
     buildConfig: BUILD_CONFIG,
     httpAdapter: createFakeHttpAdapter(device),
     storage,
-    createPushService,
+    createPushService: () => createFakePushService(device),
     SafeAreaProvider: FakeSafeAreaProvider,
     DateTimePicker: FakeDateTimePicker,
     map: { isAvailable: device.state.hasMap, ...mapComponents },

@@ -8,7 +8,10 @@ const hasErrorCode = (error, code) => isServerError(error.response) && error.res
 
 /** A captive portal or a cut-off response arrives as 200 with a body that is not JSON. */
 function requireJsonBody(response) {
-  if (response.status !== NO_CONTENT_STATUS && (typeof response.data !== 'object' || response.data === null)) {
+  if (
+    response.status !== NO_CONTENT_STATUS &&
+    (typeof response.data !== 'object' || response.data === null)
+  ) {
     throw new axios.AxiosError('The response body is not JSON', axios.AxiosError.ERR_BAD_RESPONSE);
   }
   return response;
@@ -97,7 +100,8 @@ export function createHttpClient({ platform, onSessionExpired }) {
       throw error;
     }
     const accessToken = await getAccessToken();
-    const wasRefreshedMeanwhile = accessToken && error.config.headers.Authorization !== `Bearer ${accessToken}`;
+    const wasRefreshedMeanwhile =
+      accessToken && error.config.headers.Authorization !== `Bearer ${accessToken}`;
     if (!wasRefreshedMeanwhile && !(await refreshAccessToken())) {
       throw error;
     }

@@ -123,7 +123,14 @@ function createColors(palette) {
     inverseOnSurface: surface,
     shadow: palette.black,
     scrim: palette.black,
-    elevation: { level0: 'transparent', level1: surface, level2: surface, level3: surface, level4: surface, level5: surface },
+    elevation: {
+      level0: 'transparent',
+      level1: surface,
+      level2: surface,
+      level3: surface,
+      level4: surface,
+      level5: surface,
+    },
   };
 }
 
@@ -137,7 +144,9 @@ function createTheme(paperTheme, navigationTheme, palette) {
     shadows: SHADOWS,
     navigation: {
       dark: navigationTheme.dark,
-      fonts: Object.fromEntries(Object.entries(navigationTheme.fonts).map(([name, font]) => [name, { ...font, fontFamily }])),
+      fonts: Object.fromEntries(
+        Object.entries(navigationTheme.fonts).map(([name, font]) => [name, { ...font, fontFamily }]),
+      ),
       colors: {
         primary: palette.primary,
         background: palette.background,

@@ -17,7 +17,11 @@ const GONE_STATUSES = [403, 404];
  * @param options.skip With `skip` there is no data. With `skipToken` as the argument, the stored response shows.
  */
 export default function useCachedQuery(endpoint, argument, options = {}) {
-  const { cacheKey = `${endpoint.name}(${JSON.stringify(argument) ?? ''})`, isEssential, ...queryOptions } = options;
+  const {
+    cacheKey = `${endpoint.name}(${JSON.stringify(argument) ?? ''})`,
+    isEssential,
+    ...queryOptions
+  } = options;
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const stored = useSelector(state => (options.skip ? undefined : selectStoredResponse(state, cacheKey)));

@@ -13,7 +13,10 @@ export default function useCurrentPosition({ maximumAgeMs } = {}) {
   const location = useSelector(selectLocation);
   const isAppActive = useSelector(selectIsAppActive);
   const locate = useCallback(() => dispatch(locateUser({ maximumAgeMs })), [dispatch, maximumAgeMs]);
-  const requestAccess = useCallback(() => dispatch(requestLocationAccess({ maximumAgeMs })), [dispatch, maximumAgeMs]);
+  const requestAccess = useCallback(
+    () => dispatch(requestLocationAccess({ maximumAgeMs })),
+    [dispatch, maximumAgeMs],
+  );
 
   useFocusEffect(
     useCallback(() => {

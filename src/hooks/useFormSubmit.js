@@ -16,7 +16,11 @@ export default function useFormSubmit(form, sendValues, area) {
   function showError(apiError) {
     const fieldErrors = Object.entries(apiError.fields ?? {}).filter(([name]) => name in form.getValues());
     for (const [name, fieldError] of fieldErrors) {
-      form.setError(name, { type: 'server', message: getErrorText(t, fieldError, area) }, { shouldFocus: true });
+      form.setError(
+        name,
+        { type: 'server', message: getErrorText(t, fieldError, area) },
+        { shouldFocus: true },
+      );
     }
     setError(fieldErrors.length > 0 ? null : apiError);
   }
@@ -47,5 +51,10 @@ export default function useFormSubmit(form, sendValues, area) {
     }
   }
 
-  return { submitForm, isSubmitting: form.formState.isSubmitting, error, errorText: error && getErrorText(t, error, area) };
+  return {
+    submitForm,
+    isSubmitting: form.formState.isSubmitting,
+    error,
+    errorText: error && getErrorText(t, error, area),
+  };
 }

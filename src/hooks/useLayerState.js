@@ -6,8 +6,12 @@ import { getQueryBbox } from '../utils/viewport';
 const IN_VIEW_WIDTH_RATIO = 0.5;
 
 function getOrigin({ bounds, center }, userPosition) {
-  const widthMeters = getDistanceMeters({ lat: center.lat, lng: bounds.west }, { lat: center.lat, lng: bounds.east });
-  const isUserInView = userPosition && getDistanceMeters(center, userPosition) <= widthMeters * IN_VIEW_WIDTH_RATIO;
+  const widthMeters = getDistanceMeters(
+    { lat: center.lat, lng: bounds.west },
+    { lat: center.lat, lng: bounds.east },
+  );
+  const isUserInView =
+    userPosition && getDistanceMeters(center, userPosition) <= widthMeters * IN_VIEW_WIDTH_RATIO;
   return roundPosition(isUserInView ? userPosition : center);
 }
 
@@ -32,7 +36,18 @@ export default function useLayerState({ layer, camera, userPosition }) {
   );
 
   return useMemo(
-    () => ({ viewport, bbox: getQueryBbox(viewport), origin, userPosition, selectedId, selectItem, filters, setFilters, moveTo, fitBounds }),
+    () => ({
+      viewport,
+      bbox: getQueryBbox(viewport),
+      origin,
+      userPosition,
+      selectedId,
+      selectItem,
+      filters,
+      setFilters,
+      moveTo,
+      fitBounds,
+    }),
     [viewport, origin, userPosition, selectedId, selectItem, filters, setFilters, moveTo, fitBounds],
   );
 }

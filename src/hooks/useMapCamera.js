@@ -55,5 +55,10 @@ export default function useMapCamera({ startPosition, userPosition, zoom = CITY_
     }
   }, [userPosition, moveTo]);
 
-  return { viewport, moveTo, fitBounds, mapProps: { ref: mapRef, initialCamera, onViewportChange: handleViewportChange } };
+  return {
+    viewport,
+    moveTo,
+    fitBounds,
+    mapProps: { ref: mapRef, initialCamera, onViewportChange: handleViewportChange },
+  };
 }

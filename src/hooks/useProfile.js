@@ -6,6 +6,9 @@ import useCachedQuery from './useCachedQuery';
 /** The cached query for `GET /me`, with `isSignedIn`. A guest has no `data`. */
 export default function useProfile() {
   const isSignedIn = useSelector(selectIsSignedIn);
-  const query = useCachedQuery(profileApi.endpoints.getProfile, undefined, { skip: !isSignedIn, isEssential: true });
+  const query = useCachedQuery(profileApi.endpoints.getProfile, undefined, {
+    skip: !isSignedIn,
+    isEssential: true,
+  });
   return { ...query, isSignedIn };
 }

@@ -13,5 +13,7 @@ export default function useRemoteConfig() {
     isEssential: true,
     refetchOnMountOrArgChange: FRESH_CONFIG_SECONDS,
   });
-  return Object.fromEntries(Object.entries(buildConfig).map(([name, value]) => [name, data?.[name] ?? value]));
+  return Object.fromEntries(
+    Object.entries(buildConfig).map(([name, value]) => [name, data?.[name] ?? value]),
+  );
 }

@@ -16,7 +16,8 @@ export function useScreenResult(screenName, onResult) {
     }
   }, [navigation, requestId, screenResult]);
 
-  return params => navigation.navigate(screenName, { ...params, resultTarget: { routeKey: route.key, requestId } });
+  return params =>
+    navigation.navigate(screenName, { ...params, resultTarget: { routeKey: route.key, requestId } });
 }
 
 /** Returns `returnResult(value)`, which goes back and hands `value` to the opener, if it asked for one. */

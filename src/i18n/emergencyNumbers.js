@@ -36,5 +36,8 @@ export const EMERGENCY_COUNTRY_CODES = Object.keys(NATIONAL_NUMBERS);
 /** 112, then the numbers of `countryCode` that differ from it. A country that is not listed has only 112. */
 export function getEmergencyNumbers(countryCode) {
   const nationalNumbers = NATIONAL_NUMBERS[countryCode] ?? [];
-  return [EUROPEAN_EMERGENCY, ...nationalNumbers.filter(({ number }) => number !== EUROPEAN_EMERGENCY.number)];
+  return [
+    EUROPEAN_EMERGENCY,
+    ...nationalNumbers.filter(({ number }) => number !== EUROPEAN_EMERGENCY.number),
+  ];
 }

@@ -30,7 +30,12 @@ export default function AppNavigator() {
     return null;
   }
   return (
-    <NavigationContainer ref={navigationRef} theme={theme.navigation} initialState={launch.initialState} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme.navigation}
+      initialState={launch.initialState}
+      documentTitle={DOCUMENT_TITLE}
+    >
       <Tabs.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS} backBehavior="history">
         {TABS.map(tab => (
           <Tabs.Screen key={tab.name} name={tab.name}>

@@ -25,12 +25,16 @@ export default function SlidingTabBar({ state, navigation, insets }) {
   );
 
   const { screenName } = TABS[state.index];
-  const isDetailScreenOpen = (getFocusedRouteNameFromRoute(state.routes[state.index]) ?? screenName) !== screenName;
+  const isDetailScreenOpen =
+    (getFocusedRouteNameFromRoute(state.routes[state.index]) ?? screenName) !== screenName;
   if (isDetailScreenOpen) {
     return null;
   }
 
-  const barStyle = { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs) };
+  const barStyle = {
+    backgroundColor: colors.surface,
+    paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs),
+  };
   return (
     <View role="tablist" style={[styles.bar, shadows.bar, barStyle]}>
       <Animated.View style={[styles.indicator, { backgroundColor: colors.primary }, slideStyle]} />
@@ -38,11 +42,26 @@ export default function SlidingTabBar({ state, navigation, insets }) {
         const isActive = index === state.index;
         const label = t(`common.tabs.${tab.screenName}`);
         return (
-          <PressableArea key={tab.name} role="tab" aria-label={label} aria-selected={isActive} onPress={() => navigation.navigate(tab.name)} style={styles.tab}>
+          <PressableArea
+            key={tab.name}
+            role="tab"
+            aria-label={label}
+            aria-selected={isActive}
+            onPress={() => navigation.navigate(tab.name)}
+            style={styles.tab}
+          >
             <View style={styles.icon}>
-              <ThemedIcon name={isActive ? tab.activeIcon : tab.icon} color={isActive ? 'onPrimary' : 'onSurfaceVariant'} />
+              <ThemedIcon
+                name={isActive ? tab.activeIcon : tab.icon}
+                color={isActive ? 'onPrimary' : 'onSurfaceVariant'}
+              />
             </View>
-            <ThemedText variant="tag" color={isActive ? 'primary' : 'onSurfaceVariant'} isBold={isActive} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+            <ThemedText
+              variant="tag"
+              color={isActive ? 'primary' : 'onSurfaceVariant'}
+              isBold={isActive}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {label}
             </ThemedText>
           </PressableArea>

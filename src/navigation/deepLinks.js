@@ -6,7 +6,10 @@ import { TABS } from './tabs';
 /** A linked detail screen opens on top of Overview. */
 function createLinkConfig() {
   const screens = Object.fromEntries(
-    TABS.map(tab => [tab.name, { initialRouteName: tab.screenName, screens: { [tab.screenName]: tab.path } }]),
+    TABS.map(tab => [
+      tab.name,
+      { initialRouteName: tab.screenName, screens: { [tab.screenName]: tab.path } },
+    ]),
   );
   for (const { name, path } of DETAIL_SCREENS.filter(screen => screen.path)) {
     screens.OverviewTab.screens[name] = path;

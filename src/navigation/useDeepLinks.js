@@ -12,8 +12,8 @@ export default function useDeepLinks(navigationRef) {
 
   useEffect(() => {
     // A failed look-up must not keep the app from starting.
-    Promise.allSettled([notifications.getInitialUrl(), linking.getInitialUrl()]).then(([notification, link]) =>
-      setLaunch({ initialState: getLinkState(notification.value ?? link.value) }),
+    Promise.allSettled([notifications.getInitialUrl(), linking.getInitialUrl()]).then(
+      ([notification, link]) => setLaunch({ initialState: getLinkState(notification.value ?? link.value) }),
     );
   }, [linking, notifications]);
 

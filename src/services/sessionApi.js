@@ -40,7 +40,9 @@ export function signOut() {
     await httpClient.setTokens(null);
     dispatch(endSession({ isVoluntary: true }));
     if (tokens) {
-      dispatch(sessionApi.endpoints.deleteSession.initiate({ refreshToken: tokens.refreshToken }, { track: false }));
+      dispatch(
+        sessionApi.endpoints.deleteSession.initiate({ refreshToken: tokens.refreshToken }, { track: false }),
+      );
     }
   };
 }

@@ -17,9 +17,11 @@ export function createStore(platform) {
     reducer: createRootReducer(platform.storage),
     // Both development checks walk the whole state on each action, and the state holds thousands of map items.
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
-        baseApi.middleware,
-      ),
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
   });
   const persistor = persistStore(store);
   return { store, persistor };

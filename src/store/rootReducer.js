@@ -24,7 +24,14 @@ export function createRootReducer(storage) {
   // Without `timeout: 0`, a slow read would be given up and the stored value overwritten.
   const persistSlice = (slice, options) =>
     persistReducer(
-      { key: slice.name, keyPrefix: 'wegwart:', version: STORAGE_FORMAT_VERSION, storage, timeout: 0, ...options },
+      {
+        key: slice.name,
+        keyPrefix: 'wegwart:',
+        version: STORAGE_FORMAT_VERSION,
+        storage,
+        timeout: 0,
+        ...options,
+      },
       slice.reducer,
     );
 

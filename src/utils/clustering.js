@@ -12,7 +12,9 @@ export function createClusterIndex(items) {
     properties: { item },
     geometry: { type: 'Point', coordinates: [item.lng, item.lat] },
   }));
-  return new Supercluster({ radius: CLUSTER_RADIUS_POINTS, extent: 256, maxZoom: MAX_CLUSTER_ZOOM }).load(points);
+  return new Supercluster({ radius: CLUSTER_RADIUS_POINTS, extent: 256, maxZoom: MAX_CLUSTER_ZOOM }).load(
+    points,
+  );
 }
 
 /**
@@ -32,7 +34,10 @@ export function listMarkerEntries(clusterIndex, { bounds, zoom }) {
       return { item: properties.item };
     }
     const [lng, lat] = geometry.coordinates;
-    const expansionZoom = Math.max(clusterIndex.getClusterExpansionZoom(properties.cluster_id), Math.round(zoom) + 1);
+    const expansionZoom = Math.max(
+      clusterIndex.getClusterExpansionZoom(properties.cluster_id),
+      Math.round(zoom) + 1,
+    );
     return { clusterId: properties.cluster_id, itemCount: properties.point_count, lat, lng, expansionZoom };
   });
 }

@@ -10,7 +10,12 @@ export function estimateViewport({ lat, lng, zoom }, { width, height }) {
   return {
     center: { lat, lng },
     zoom,
-    bounds: { west: lng - halfWidth, south: lat - halfHeight, east: lng + halfWidth, north: lat + halfHeight },
+    bounds: {
+      west: lng - halfWidth,
+      south: lat - halfHeight,
+      east: lng + halfWidth,
+      north: lat + halfHeight,
+    },
   };
 }
 
@@ -19,7 +24,12 @@ export function getQueryBbox({ bounds, zoom }) {
   const gridDegrees = getTileDegrees(Math.floor(zoom));
   const roundDown = (value, limit) => Math.max(-limit, Math.floor(value / gridDegrees) * gridDegrees);
   const roundUp = (value, limit) => Math.min(limit, Math.ceil(value / gridDegrees) * gridDegrees);
-  return [roundDown(bounds.west, 180), roundDown(bounds.south, 90), roundUp(bounds.east, 180), roundUp(bounds.north, 90)]
+  return [
+    roundDown(bounds.west, 180),
+    roundDown(bounds.south, 90),
+    roundUp(bounds.east, 180),
+    roundUp(bounds.north, 90),
+  ]
     .map(value => value.toFixed(5))
     .join(',');
 }

@@ -7,18 +7,26 @@ import { onTestFinished } from 'vitest';
 import { createMailbox } from '../../dev/mailbox.js';
 import { insertTestAccount, TEST_PASSWORD } from '../../dev/sample/accounts.js';
 import { createApp } from '../../src/app.js';
+import { loadApiDocument } from '../../src/config/apiDocument.js';
 import { openDatabase } from '../../src/config/database.js';
 import { loadServerConfig } from '../../src/config/environment.js';
 import { runImport } from '../../src/importers/index.js';
 import { startListener } from '../../src/listener.js';
 import { hashPassword } from '../../src/services/password.service.js';
 import { startSession } from '../../src/services/session.service.js';
-import { checkResponseContract } from './responseContract.js';
+import { createResponseChecker } from './responseContract.js';
 
 // Tuesday, 10:00 in Vienna.
 const DEFAULT_TIME = '2027-01-12T09:00:00Z';
 
 const passwordHash = await hashPassword(TEST_PASSWORD);
+const checkResponse = createResponseChecker(loadApiDocument());
+
+function checkResponseContract({ req: request, status, type, body }) {
+  if (type === 'application/json' && request.method !== 'HEAD') {
+    checkResponse({ method: request.method, url: request.path, status, body });
+  }
+}
 
 function createFakeClock(startTime) {
   let timeMs = Date.parse(startTime);

@@ -1,3 +1,10 @@
 const renderNothing = () => null;
 
-export const CHARGING_LAYER = { id: 'charging', icon: 'ev-station', initialFilters: {}, Filters: renderNothing, Markers: renderNothing, Sheet: renderNothing };
+export const CHARGING_LAYER = {
+  id: 'charging',
+  icon: 'ev-station',
+  initialFilters: {},
+  Filters: renderNothing,
+  Markers: renderNothing,
+  Sheet: renderNothing,
+};

@@ -14,7 +14,15 @@ const VARIANTS = {
   destructive: { color: 'error' },
 };
 
-export default function ActionButton({ label, icon, variant = 'primary', isBusy, disabled, style, ...pressableProps }) {
+export default function ActionButton({
+  label,
+  icon,
+  variant = 'primary',
+  isBusy,
+  disabled,
+  style,
+  ...pressableProps
+}) {
   const { colors } = useTheme();
   const { color, background, isBold } = VARIANTS[variant];
   return (

@@ -6,7 +6,18 @@ import ActionButton from './ActionButton';
 import ThemedText from './ThemedText';
 
 /** `children` render in a portal, outside the navigation context of the screen. */
-export default function ConfirmDialog({ isVisible, title, text, confirmLabel, cancelLabel, isDestructive, isBusy, onConfirm, onDismiss, children }) {
+export default function ConfirmDialog({
+  isVisible,
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  isBusy,
+  onConfirm,
+  onDismiss,
+  children,
+}) {
   const { t } = useTranslation();
   if (!isVisible) {
     return null;
@@ -14,7 +25,11 @@ export default function ConfirmDialog({ isVisible, title, text, confirmLabel, ca
   return (
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
-        <ScrollView style={styles.scrollArea} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          style={styles.scrollArea}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
           <ThemedText role="heading" variant="screenTitle">
             {title}
           </ThemedText>

@@ -12,13 +12,32 @@ const SELECTED_LOOKS = {
 };
 
 /** `role` is `radio` for one choice among several and `checkbox` for independent ones. */
-export default function FilterChip({ label, icon, isSelected, variant = 'tonal', role = 'radio', ...pressableProps }) {
+export default function FilterChip({
+  label,
+  icon,
+  isSelected,
+  variant = 'tonal',
+  role = 'radio',
+  ...pressableProps
+}) {
   const { colors, shadows } = useTheme();
   const look = isSelected ? SELECTED_LOOKS[variant] : UNSELECTED_LOOK;
   const iconName = look.icon ?? icon;
   return (
-    <PressableArea role={role} aria-label={label} aria-checked={isSelected} style={styles.target} {...pressableProps}>
-      <View style={[styles.chip, shadows.card, { backgroundColor: colors[look.background], borderColor: colors.outlineVariant }]}>
+    <PressableArea
+      role={role}
+      aria-label={label}
+      aria-checked={isSelected}
+      style={styles.target}
+      {...pressableProps}
+    >
+      <View
+        style={[
+          styles.chip,
+          shadows.card,
+          { backgroundColor: colors[look.background], borderColor: colors.outlineVariant },
+        ]}
+      >
         {iconName && <ThemedIcon name={iconName} size={18} color={look.color} />}
         <ThemedText variant="label" color={look.color}>
           {label}

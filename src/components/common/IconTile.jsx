@@ -8,7 +8,9 @@ export default function IconTile({ icon, tone = 'primary', size = 44, isRound })
   const { color, background } = TONES[tone];
   const borderRadius = isRound ? RADIUS.pill : RADIUS.tile;
   return (
-    <View style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: colors[background] }]}>
+    <View
+      style={[styles.tile, { width: size, height: size, borderRadius, backgroundColor: colors[background] }]}
+    >
       <ThemedIcon name={icon} size={Math.round(size * 0.54)} color={color} />
     </View>
   );

@@ -4,7 +4,11 @@ import useRemoteConfig from '../../hooks/useRemoteConfig';
 import ActionButton from './ActionButton';
 import StateMessage from './StateMessage';
 
-const ICONS = { expired: 'card-account-details-outline', none: 'card-plus-outline', travelCover: 'shield-airplane-outline' };
+const ICONS = {
+  expired: 'card-account-details-outline',
+  none: 'card-plus-outline',
+  travelCover: 'shield-airplane-outline',
+};
 
 /** `reason` is `expired`, `none` or `travelCover`. The app sells nothing, so the way forward is a call or an e-mail. */
 export default function MembershipPrompt({ reason }) {

@@ -13,14 +13,27 @@ const DEFAULT_ICONS = {
   error: 'alert-circle',
 };
 
-export default function NoticeBanner({ text, tone = 'warning', icon = DEFAULT_ICONS[tone], actionLabel, onAction, style }) {
+export default function NoticeBanner({
+  text,
+  tone = 'warning',
+  icon = DEFAULT_ICONS[tone],
+  actionLabel,
+  onAction,
+  style,
+}) {
   const { colors } = useTheme();
   const { color, background } = TONES[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <ThemedIcon name={icon} size={20} color={color} />
       <View style={styles.content}>
-        <ThemedText role={tone === 'error' ? 'alert' : undefined} aria-live="polite" variant="label" color={color} style={styles.text}>
+        <ThemedText
+          role={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          variant="label"
+          color={color}
+          style={styles.text}
+        >
           {text}
         </ThemedText>
         {onAction && (
@@ -36,7 +49,13 @@ export default function NoticeBanner({ text, tone = 'warning', icon = DEFAULT_IC
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingHorizontal: SPACING.lg, borderRadius: RADIUS.button },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.button,
+  },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   text: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
   action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },

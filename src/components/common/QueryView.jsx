@@ -3,7 +3,13 @@ import RequestError from './RequestError';
 import SkeletonRows from './SkeletonRows';
 
 /** Draws `children(data)` for a result of `useCachedQuery`, or its loading, error or offline state. */
-export default function QueryView({ query, area, isPlain, skeleton = <SkeletonRows isPlain={isPlain} />, children }) {
+export default function QueryView({
+  query,
+  area,
+  isPlain,
+  skeleton = <SkeletonRows isPlain={isPlain} />,
+  children,
+}) {
   if (query.data !== undefined) {
     return (
       <>

@@ -9,7 +9,9 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
   const { t } = useTranslation();
   const { colors, fonts } = useTheme();
   return (
-    <View style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }, style]}>
+    <View
+      style={[styles.field, { backgroundColor: colors.surface, borderColor: colors.outlineVariant }, style]}
+    >
       <ThemedIcon name="magnify" color="onSurfaceVariant" />
       <TextInput
         role="searchbox"
@@ -25,13 +27,25 @@ export default function SearchField({ label, value, onChangeText, style, ...inpu
         {...inputProps}
       />
       {value !== '' && (
-        <IconAction icon="close-circle" color="onSurfaceVariant" label={t('common.clearSearch')} onPress={() => onChangeText('')} />
+        <IconAction
+          icon="close-circle"
+          color="onSurfaceVariant"
+          label={t('common.clearSearch')}
+          onPress={() => onChangeText('')}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.lg, borderRadius: RADIUS.button, borderWidth: 1 },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    borderRadius: RADIUS.button,
+    borderWidth: 1,
+  },
   input: { flex: 1, minWidth: 0, minHeight: BUTTON_HEIGHT, fontSize: TEXT_STYLES.rowTitle.fontSize },
 });

@@ -6,7 +6,17 @@ import SurfaceCard from './SurfaceCard';
 import ThemedText from './ThemedText';
 
 /** An empty, error or gate state: icon, title, one sentence and the next step. `isPlain` omits the card. */
-export default function StateMessage({ icon, tone, title, text, actionLabel, actionVariant = 'tonal', onAction, isPlain, children }) {
+export default function StateMessage({
+  icon,
+  tone,
+  title,
+  text,
+  actionLabel,
+  actionVariant = 'tonal',
+  onAction,
+  isPlain,
+  children,
+}) {
   const Container = isPlain ? View : SurfaceCard;
   return (
     <Container style={styles.container}>

@@ -7,7 +7,12 @@ import PressableArea from './PressableArea';
 export default function SurfaceCard({ style, ...viewProps }) {
   const { colors, shadows } = useTheme();
   const Container = viewProps.onPress ? PressableArea : View;
-  return <Container style={[styles.card, shadows.card, { backgroundColor: colors.surface }, style]} {...viewProps} />;
+  return (
+    <Container
+      style={[styles.card, shadows.card, { backgroundColor: colors.surface }, style]}
+      {...viewProps}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/static';
 import { useTheme } from 'react-native-paper';
 
 /** A decorative Material icon. `color` is a colour role of the theme. */

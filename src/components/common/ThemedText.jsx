@@ -3,7 +3,14 @@ import { useTheme } from 'react-native-paper';
 import { TEXT_STYLES } from '../../config/theme';
 
 /** `variant` is a key of TEXT_STYLES and `color` a colour role of the theme. */
-export default function ThemedText({ variant = 'body', color = 'onSurface', isBold, isCentered, style, ...textProps }) {
+export default function ThemedText({
+  variant = 'body',
+  color = 'onSurface',
+  isBold,
+  isCentered,
+  style,
+  ...textProps
+}) {
   const { colors, fonts } = useTheme();
   const textStyle = {
     ...TEXT_STYLES[variant],

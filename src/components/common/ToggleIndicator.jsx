@@ -6,7 +6,13 @@ import { RADIUS } from '../../config/theme';
 export default function ToggleIndicator({ isOn }) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.track, isOn && styles.trackOn, { backgroundColor: isOn ? colors.primary : colors.outline }]}>
+    <View
+      style={[
+        styles.track,
+        isOn && styles.trackOn,
+        { backgroundColor: isOn ? colors.primary : colors.outline },
+      ]}
+    >
       <View style={[styles.thumb, { backgroundColor: isOn ? colors.onPrimary : colors.surface }]} />
     </View>
   );

@@ -37,7 +37,11 @@ export default function TextField({ control, name, label, hint, suffix, isPasswo
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           placeholderTextColor={colors.onSurfaceVariant}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.onSurface, fontFamily: fonts.default.fontFamily }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: colors.onSurface, fontFamily: fonts.default.fontFamily },
+          ]}
           {...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
         />
@@ -63,7 +67,13 @@ export default function TextField({ control, name, label, hint, suffix, isPasswo
 const styles = StyleSheet.create({
   field: { gap: 6 },
   box: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.tile, borderWidth: 1 },
-  input: { flex: 1, minWidth: 0, minHeight: BUTTON_HEIGHT, paddingHorizontal: SPACING.lg, fontSize: TEXT_STYLES.rowTitle.fontSize },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: SPACING.lg,
+    fontSize: TEXT_STYLES.rowTitle.fontSize,
+  },
   multiline: { minHeight: 104, paddingVertical: SPACING.md, textAlignVertical: 'top' },
   suffix: { paddingRight: SPACING.lg },
 });

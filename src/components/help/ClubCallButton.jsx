@@ -12,6 +12,12 @@ export default function ClubCallButton(buttonProps) {
     return null;
   }
   return (
-    <ActionButton variant="assistance" icon="phone" label={t('common.callBreakdownLine')} onPress={() => callNumber(breakdownPhone)} {...buttonProps} />
+    <ActionButton
+      variant="assistance"
+      icon="phone"
+      label={t('common.callBreakdownLine')}
+      onPress={() => callNumber(breakdownPhone)}
+      {...buttonProps}
+    />
   );
 }

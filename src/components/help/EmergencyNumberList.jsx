@@ -11,9 +11,11 @@ export default function EmergencyNumberList({ countryCode }) {
   const currentCountryCode = useCurrentCountry();
   return (
     <RowGroup>
-      {getEmergencyNumbers(countryCode ?? currentCountryCode ?? HOME_COUNTRY_CODE).map(({ service, number }) => (
-        <PhoneNumberRow key={service} title={t(`common.emergencyServices.${service}`)} number={number} />
-      ))}
+      {getEmergencyNumbers(countryCode ?? currentCountryCode ?? HOME_COUNTRY_CODE).map(
+        ({ service, number }) => (
+          <PhoneNumberRow key={service} title={t(`common.emergencyServices.${service}`)} number={number} />
+        ),
+      )}
     </RowGroup>
   );
 }

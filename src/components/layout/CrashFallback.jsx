@@ -27,9 +27,18 @@ export default function CrashFallback({ onRestart }) {
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
-      contentContainerStyle={[styles.content, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg }]}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.lg },
+      ]}
     >
-      <StateMessage icon="alert-circle-outline" tone="error" title={t('common.crash.title')} text={t('common.crash.text')} isPlain />
+      <StateMessage
+        icon="alert-circle-outline"
+        tone="error"
+        title={t('common.crash.title')}
+        text={t('common.crash.text')}
+        isPlain
+      />
       <ClubCallButton />
       <EmergencyNumberList />
       <ActionButton variant="tonal" icon="refresh" label={t('common.crash.restart')} onPress={restartApp} />

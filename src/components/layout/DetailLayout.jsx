@@ -11,7 +11,15 @@ import ScreenStatusBar from './ScreenStatusBar';
  * A pushed screen: title bar, scrolling content and a `footer` that stays above the keyboard.
  * With `isScrollable={false}` the children fill the screen without padding and scroll by themselves.
  */
-export default function DetailLayout({ title, headerAction, footer, isScrollable = true, scrollRef, onRefresh, children }) {
+export default function DetailLayout({
+  title,
+  headerAction,
+  footer,
+  isScrollable = true,
+  scrollRef,
+  onRefresh,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const paddingBottom = SPACING.lg + (footer ? 0 : insets.bottom);
   return (

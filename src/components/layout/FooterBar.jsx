@@ -8,7 +8,11 @@ export default function FooterBar({ children }) {
   const { colors, shadows } = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, SPACING.md);
-  return <View style={[styles.bar, shadows.bar, { backgroundColor: colors.surface, paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.bar, shadows.bar, { backgroundColor: colors.surface, paddingBottom }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -13,7 +13,15 @@ const MAP_HEIGHT = 160;
 const BUTTON_ROW_HEIGHT = 56;
 
 /** The detail screen of something on the map: a map with `marker` at `position`, a title and scrolling content. */
-export default function MapDetailLayout({ position, marker, title, subtitle, headerAction, footer, children }) {
+export default function MapDetailLayout({
+  position,
+  marker,
+  title,
+  subtitle,
+  headerAction,
+  footer,
+  children,
+}) {
   const { colors } = useTheme();
   const { map } = usePlatform();
   const insets = useSafeAreaInsets();
@@ -33,7 +41,9 @@ export default function MapDetailLayout({ position, marker, title, subtitle, hea
           {headerAction}
         </View>
       </View>
-      <ScrollView contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACING.lg + insets.bottom }]}>
+      <ScrollView
+        contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACING.lg + insets.bottom }]}
+      >
         {Boolean(title) && (
           <View>
             <ThemedText role="heading" variant="headline">
@@ -51,6 +61,12 @@ export default function MapDetailLayout({ position, marker, title, subtitle, hea
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  buttons: { position: 'absolute', left: SPACING.page, right: SPACING.page, flexDirection: 'row', justifyContent: 'space-between' },
+  buttons: {
+    position: 'absolute',
+    left: SPACING.page,
+    right: SPACING.page,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
   content: { padding: SPACING.page, gap: SPACING.md },
 });

@@ -14,7 +14,10 @@ export default function TabLayout({ header, onRefresh, children }) {
     <View style={styles.fill}>
       <ScreenStatusBar isOverHeader={Boolean(header)} />
       <View style={{ height: insets.top, backgroundColor: topColor }} />
-      <ScrollView keyboardShouldPersistTaps="handled" refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+      >
         {header && <View style={[styles.header, { backgroundColor: colors.header }]}>{header}</View>}
         <View style={styles.content}>{children}</View>
       </ScrollView>
@@ -36,7 +39,15 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADIUS.header,
     borderBottomRightRadius: RADIUS.header,
   },
-  decorationClip: { position: 'absolute', top: 0, right: 0, width: 150, height: 130, overflow: 'hidden', pointerEvents: 'none' },
+  decorationClip: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: 150,
+    height: 130,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
   decoration: { width: 220, height: 220, marginTop: -90, borderRadius: RADIUS.pill },
   content: { padding: SPACING.page, paddingBottom: SPACING.xl, gap: SPACING.md },
 });

@@ -18,7 +18,12 @@ function ClusterMarker({ lat, lng, itemCount, expansionZoom, onExpand }) {
       onPress={() => onExpand({ lat, lng, zoom: expansionZoom })}
       contentKey={`${itemCount} ${dark}`}
     >
-      <View style={[styles.circle, { width: size, height: size, backgroundColor: colors.surfaceVariant, borderColor: colors.surface }]}>
+      <View
+        style={[
+          styles.circle,
+          { width: size, height: size, backgroundColor: colors.surfaceVariant, borderColor: colors.surface },
+        ]}
+      >
         <ThemedText variant="tag" color="primary" isBold allowFontScaling={false}>
           {itemCount}
         </ThemedText>

@@ -14,11 +14,12 @@ export default function ClusteredMarkers({ items, Marker }) {
   const selectedItem = items.find(item => item.id === selectedId);
   const isSelectionDrawn = !selectedItem || entries.some(({ item }) => item === selectedItem);
 
-  return (isSelectionDrawn ? entries : [...entries, { item: selectedItem }]).map(({ item, clusterId, ...cluster }) =>
-    item ? (
-      <Marker key={item.id} item={item} isSelected={item.id === selectedId} onSelect={selectItem} />
-    ) : (
-      <ClusterMarker key={`cluster-${clusterId}`} {...cluster} onExpand={moveTo} />
-    ),
+  return (isSelectionDrawn ? entries : [...entries, { item: selectedItem }]).map(
+    ({ item, clusterId, ...cluster }) =>
+      item ? (
+        <Marker key={item.id} item={item} isSelected={item.id === selectedId} onSelect={selectItem} />
+      ) : (
+        <ClusterMarker key={`cluster-${clusterId}`} {...cluster} onExpand={moveTo} />
+      ),
   );
 }

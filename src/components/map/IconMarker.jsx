@@ -6,11 +6,24 @@ import usePlatform from '../../hooks/usePlatform';
 import ThemedIcon from '../common/ThemedIcon';
 
 /** A round marker with an icon for `item` `{ id, lat, lng }`. `color` and `background` are colour roles. */
-function IconMarker({ item, icon, label, color = 'onPrimary', background = 'primary', isSelected, onSelect }) {
+function IconMarker({
+  item,
+  icon,
+  label,
+  color = 'onPrimary',
+  background = 'primary',
+  isSelected,
+  onSelect,
+}) {
   const { colors, dark } = useTheme();
   const { MapMarker } = usePlatform().map;
   const size = isSelected ? 44 : 34;
-  const circleStyle = { width: size, height: size, backgroundColor: colors[background], borderColor: colors.white };
+  const circleStyle = {
+    width: size,
+    height: size,
+    backgroundColor: colors[background],
+    borderColor: colors.white,
+  };
   return (
     <MapMarker
       position={item}

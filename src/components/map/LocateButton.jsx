@@ -16,5 +16,13 @@ export default function LocateButton({ location, onLocated, style }) {
     }
   }
 
-  return <IconAction icon="crosshairs-gps" label={t('map.locate')} isFloating onPress={handlePress} style={style} />;
+  return (
+    <IconAction
+      icon="crosshairs-gps"
+      label={t('map.locate')}
+      isFloating
+      onPress={handlePress}
+      style={style}
+    />
+  );
 }

@@ -33,6 +33,10 @@ function SheetHandle() {
 }
 
 const styles = StyleSheet.create({
-  background: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet, pointerEvents: 'none' },
+  background: {
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    pointerEvents: 'none',
+  },
   handle: { alignSelf: 'center', width: 40, height: 4, marginVertical: 8, borderRadius: RADIUS.pill },
 });

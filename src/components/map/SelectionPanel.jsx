@@ -10,14 +10,26 @@ import LayerHeading from './LayerHeading';
 import NavigateButton from './NavigateButton';
 
 /** The sheet of the selected pin. `destination` adds "Navigate" and `onOpenDetail` adds "Details". */
-export default function SelectionPanel({ title, subtitle, headerAction, destination, onOpenDetail, children }) {
+export default function SelectionPanel({
+  title,
+  subtitle,
+  headerAction,
+  destination,
+  onOpenDetail,
+  children,
+}) {
   const { t } = useTranslation();
   const { selectItem } = useMapLayer();
   return (
     <BottomSheetScrollView contentContainerStyle={styles.content}>
       <LayerHeading title={title} subtitle={subtitle}>
         {headerAction}
-        <IconAction icon="close" color="onSurfaceVariant" label={t('common.close')} onPress={() => selectItem(null)} />
+        <IconAction
+          icon="close"
+          color="onSurfaceVariant"
+          label={t('common.close')}
+          onPress={() => selectItem(null)}
+        />
       </LayerHeading>
       {children}
       <ButtonRow>

@@ -1,3 +1,10 @@
 const renderNothing = () => null;
 
-export const PARTNER_LAYER = { id: 'partners', icon: 'tag-heart', initialFilters: {}, Filters: renderNothing, Markers: renderNothing, Sheet: renderNothing };
+export const PARTNER_LAYER = {
+  id: 'partners',
+  icon: 'tag-heart',
+  initialFilters: {},
+  Filters: renderNothing,
+  Markers: renderNothing,
+  Sheet: renderNothing,
+};

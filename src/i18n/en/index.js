@@ -12,4 +12,18 @@ import partners from './partners.json';
 import routes from './routes.json';
 import traffic from './traffic.json';
 
-export default { abroad, account, breakdown, charging, common, fuel, help, map, overview, parking, partners, routes, traffic };
+export default {
+  abroad,
+  account,
+  breakdown,
+  charging,
+  common,
+  fuel,
+  help,
+  map,
+  overview,
+  parking,
+  partners,
+  routes,
+  traffic,
+};

@@ -80,7 +80,13 @@ export default function LayeredMapScreen({ navigation, route }) {
           <MapSearchButton />
           <LocateButton location={location} onLocated={moveTo} />
         </View>
-        <MapSheet ref={sheetRef} index={sheetIndex} snapPoints={SNAP_POINTS} topInset={topInset} onChange={setSheetIndex}>
+        <MapSheet
+          ref={sheetRef}
+          index={sheetIndex}
+          snapPoints={SNAP_POINTS}
+          topInset={topInset}
+          onChange={setSheetIndex}
+        >
           {!isAvailable && <NoticeBanner tone="primary" text={t('map.unavailable')} style={styles.notice} />}
           <layer.Sheet />
         </MapSheet>

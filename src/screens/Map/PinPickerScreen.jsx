@@ -26,7 +26,11 @@ export default function PinPickerScreen({ navigation, route }) {
   const { title = t('map.pin.title'), position } = route.params;
   const returnResult = useReturnResult();
   const location = useCurrentPosition();
-  const { viewport, moveTo, mapProps } = useMapCamera({ startPosition: position, userPosition: location.position, zoom: STREET_ZOOM });
+  const { viewport, moveTo, mapProps } = useMapCamera({
+    startPosition: position,
+    userPosition: location.position,
+    zoom: STREET_ZOOM,
+  });
   const { label } = usePositionLabel(viewport.center);
 
   if (!isAvailable) {
@@ -52,13 +56,21 @@ export default function PinPickerScreen({ navigation, route }) {
           {t('map.pin.hint')}
         </ThemedText>
       </View>
-      <ActionButton label={t('map.pin.confirm')} onPress={() => returnResult({ ...viewport.center, label })} />
+      <ActionButton
+        label={t('map.pin.confirm')}
+        onPress={() => returnResult({ ...viewport.center, label })}
+      />
     </>
   );
 
   return (
     <DetailLayout title={title} isScrollable={false} footer={footer}>
-      <MapView {...mapProps} isDark={dark} onPress={point => moveTo({ ...point, zoom: viewport.zoom })} style={StyleSheet.absoluteFill}>
+      <MapView
+        {...mapProps}
+        isDark={dark}
+        onPress={point => moveTo({ ...point, zoom: viewport.zoom })}
+        style={StyleSheet.absoluteFill}
+      >
         {location.position && <UserPositionMarker position={location.position} />}
       </MapView>
       <View style={styles.pin}>

@@ -4,7 +4,13 @@ import { sessionEnded } from './sessionSlice';
 
 const locationSlice = createSlice({
   name: 'location',
-  initialState: { permission: 'unknown', position: null, lastKnownPosition: null, isLocating: false, errorCode: null },
+  initialState: {
+    permission: 'unknown',
+    position: null,
+    lastKnownPosition: null,
+    isLocating: false,
+    errorCode: null,
+  },
   reducers: {
     permissionChanged(state, { payload: permission }) {
       state.permission = permission;
@@ -13,9 +19,19 @@ const locationSlice = createSlice({
       }
     },
     locatingStarted: state => ({ ...state, isLocating: true, errorCode: null }),
-    positionFound: (state, { payload }) => ({ ...state, isLocating: false, position: payload, lastKnownPosition: payload }),
+    positionFound: (state, { payload }) => ({
+      ...state,
+      isLocating: false,
+      position: payload,
+      lastKnownPosition: payload,
+    }),
     // An earlier fix is no longer the current position: the user may have driven on.
-    locatingFailed: (state, { payload }) => ({ ...state, isLocating: false, position: null, errorCode: payload }),
+    locatingFailed: (state, { payload }) => ({
+      ...state,
+      isLocating: false,
+      position: null,
+      errorCode: payload,
+    }),
   },
   extraReducers: builder =>
     builder.addCase(sessionEnded, (state, { payload }) => {

@@ -10,10 +10,13 @@ export const REMOTE_CONFIG_CACHE_KEY = 'remoteConfig';
 
 /** Drops the oldest entries over the limits. Essential entries, which a breakdown request needs, always stay. */
 function limitEntries(entries) {
-  const newestFirst = Object.entries(entries).sort(([, first], [, second]) => second.loadedAtMs - first.loadedAtMs);
+  const newestFirst = Object.entries(entries).sort(
+    ([, first], [, second]) => second.loadedAtMs - first.loadedAtMs,
+  );
   let characterCount = 0;
   const keptEntries = newestFirst.filter(([, entry], index) => {
-    const fits = index < MAX_ENTRY_COUNT && characterCount + entry.characterCount <= MAX_TOTAL_CHARACTER_COUNT;
+    const fits =
+      index < MAX_ENTRY_COUNT && characterCount + entry.characterCount <= MAX_TOTAL_CHARACTER_COUNT;
     characterCount += fits ? entry.characterCount : 0;
     return fits || entry.isEssential;
   });

@@ -1,0 +1,11 @@
+import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+// The first render of a test file also transforms the modules that it loads.
+configure({ asyncUtilTimeout: 15_000 });
+
+// The preset reports version 0, for which Paper animates shadows natively and throws.
+Platform.constants.reactNativeVersion.minor = 86;
