@@ -9,6 +9,7 @@ export function createApiValidator() {
     apiSpec: loadApiDocument(),
     validateApiSpec: false,
     validateSecurity: false,
+    ajvFormats: { mode: 'full' },
     validateRequests: { allErrors: true },
     fileUploader: { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } },
   });

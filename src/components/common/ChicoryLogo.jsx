@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 const PETAL_COUNT = 10;
 // One ray floret with the chicory's toothed tip, pointing up from the centre at (50, 50).
-const PETAL_PATH = 'M47.4 38 L41 10 L44 3 L47 8 L50 2 L53 8 L56 3 L59 10 L52.6 38 Z';
+const PETAL_PATH = 'M47.4,35 L40.8,6.5 L43.8,1.4 L46.9,5 L50,0 L53.1,5 L56.2,1.4 L59.2,6.5 L52.6,35Z';
 
 export default function ChicoryLogo({ size, color = 'onHeader' }) {
   const { colors } = useTheme();
