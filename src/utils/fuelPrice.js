@@ -1,0 +1,26 @@
+import { MINUTE_MS } from '../config/constants';
+
+export const DAY_MS = 24 * 60 * MINUTE_MS;
+
+const STALE_AGE_MS = 2 * DAY_MS;
+const EXPIRED_AGE_MS = 7 * DAY_MS;
+
+export function isPriceStale(price, nowMs) {
+  return nowMs - Date.parse(price.reportedAt) > STALE_AGE_MS;
+}
+
+/** The server sends no expired price, but a stored response can hold one. */
+export function isPriceExpired(price, nowMs) {
+  return nowMs - Date.parse(price.reportedAt) >= EXPIRED_AGE_MS;
+}
+
+/** The station's price for `fuelType`, or null. */
+export function findPrice(station, fuelType, nowMs) {
+  return station.prices.find(price => price.fuelType === fuelType && !isPriceExpired(price, nowMs)) ?? null;
+}
+
+export const isSoldByWeight = fuelType => fuelType === 'cng';
+
+/** The translation key of "€/l" or "€/kg". */
+export const getPriceUnitKey = fuelType =>
+  isSoldByWeight(fuelType) ? 'fuel.units.kilogram' : 'fuel.units.litre';
