@@ -1,4 +1,4 @@
-const MAX_RIDE_COUNT = 8;
+const MAX_RIDE_COUNT = 10;
 
 function listStopArrivals(trips, boardingTimes) {
   const arrivals = [];

@@ -3,6 +3,7 @@ import { getArrivalTime, getDepartureTime, listServiceDays } from './serviceDays
 
 export const SEARCH_HORIZON_SECONDS = 24 * 3600;
 export const NO_STOP = -1;
+export const UNREACHED_TIME = 2 ** 30;
 
 // The longest day, at the end of daylight saving, has 25 hours.
 const WINDOW_SECONDS = 25 * 3600 + SEARCH_HORIZON_SECONDS;
@@ -70,6 +71,8 @@ export function createConnectionWindow(timetable, date) {
     arrivalStops: new Int32Array(connectionCount),
     runIndexes: new Int32Array(connectionCount),
     callIndexes: new Int32Array(connectionCount),
+    connectionIndexes: new Int32Array(connectionCount),
+    indexBuffer: new Int32Array(connectionCount),
   };
 
   const nextIndexes = firstIndexes.slice();
@@ -85,6 +88,7 @@ export function createConnectionWindow(timetable, date) {
     window.arrivalStops[index] = arrivalCall.canAlight ? arrivalCall.stop.index : NO_STOP;
     window.runIndexes[index] = runIndex;
     window.callIndexes[index] = callIndex;
+    window.connectionIndexes[index] = index;
   });
   return window;
 }

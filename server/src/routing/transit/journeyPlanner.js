@@ -1,11 +1,12 @@
 import { getViennaDate } from '../../utils/calendar.js';
-import { scanConnections } from './connectionScan.js';
 import { SEARCH_HORIZON_SECONDS } from './connectionWindow.js';
+import { scanParetoJourneys } from './paretoScan.js';
+import { scanReachability } from './reachabilityScan.js';
 import { createBackwardDirection, createForwardDirection } from './scanDirection.js';
 
-const MAX_RIDE_COUNT = 8;
 const MIN_SECONDS_GAINED_PER_CHANGE = 10 * 60;
 const FEWER_CHANGES_SLACK_SECONDS = 15 * 60;
+const EARLIER_START_SLACK_SECONDS = 30 * 60;
 
 function createRide(window, { firstConnectionIndex, lastConnectionIndex }) {
   const { pattern, trip, offsetSeconds } = window.runs[window.runIndexes[firstConnectionIndex]];
@@ -31,56 +32,94 @@ function hasNeedlessChange(journey, journeys) {
 }
 
 /**
- * Finds the journeys of the next `departureCount` departures from `departEpochSeconds` on, within 24 hours.
- * A forward scan finds the earliest arrival, and later ones with fewer changes; a backward scan from each arrival
- * finds the latest departure, so that nobody leaves early only to wait on the way.
- * `origins` and `destinations` are `{ stopIndex, seconds }`.
+ * Narrows the search to the few connections that can be part of a good journey: one that arrives soon after the
+ * earliest arrival, and starts not long before the last start that reaches it. Null if there is no journey.
  */
-export function planJourneys(timetable, { origins, destinations, departEpochSeconds, departureCount }) {
-  const window = timetable.getConnectionWindow(getViennaDate(departEpochSeconds * 1000));
-  const forward = createForwardDirection(timetable, window);
-  const backward = createBackwardDirection(timetable, window);
-  let startTime = departEpochSeconds - window.startEpochSeconds;
-  const endTime = startTime + SEARCH_HORIZON_SECONDS;
+function findCorridor({ window, forward, backward, outbound, inbound }, startTime, endTime) {
+  const earliest = scanReachability(window, forward, {
+    ...outbound,
+    startTime,
+    endTime,
+    slackSeconds: FEWER_CHANGES_SLACK_SECONDS,
+    connectionIndexes: window.connectionIndexes.subarray(window.firstIndexes[startTime]),
+  });
+  if (earliest.time === null) {
+    return null;
+  }
+  const lastArrivalTime = earliest.time + FEWER_CHANGES_SLACK_SECONDS;
+  const useful = scanReachability(window, backward, {
+    ...inbound,
+    targets: [],
+    startTime: lastArrivalTime,
+    endTime: startTime,
+    connectionIndexes: earliest.connectionIndexes.reverse(),
+  });
+  const backwardIndexes = useful.connectionIndexes.slice();
+  const latest = scanReachability(window, backward, {
+    ...inbound,
+    startTime: earliest.time,
+    endTime: startTime,
+    slackSeconds: 0,
+    connectionIndexes: backwardIndexes,
+  });
+  const firstStartTime = Math.max(startTime, latest.time - EARLIER_START_SLACK_SECONDS);
+  const { connectionIndexes } = scanReachability(window, forward, {
+    ...outbound,
+    targets: [],
+    startTime: firstStartTime,
+    endTime: lastArrivalTime,
+    connectionIndexes: backwardIndexes.reverse(),
+  });
+  return { startTime: firstStartTime, endTime: lastArrivalTime, connectionIndexes };
+}
 
-  function findLatestJourney(arrival) {
-    const [departure] = scanConnections(window, backward, {
-      sources: destinations,
-      targets: origins,
+/** The fastest journey and those with fewer changes. Each starts as late as it can, to avoid waiting on the way. */
+function listCorridorJourneys({ window, forward, backward, outbound, inbound }, corridor) {
+  return scanParetoJourneys(window, forward, { ...outbound, ...corridor }).map(arrival => {
+    const [departure] = scanParetoJourneys(window, backward, {
+      ...inbound,
       startTime: arrival.time,
-      endTime: startTime,
-      slackSeconds: 0,
+      endTime: corridor.startTime,
       maxRideCount: arrival.rides.length,
+      connectionIndexes: corridor.connectionIndexes.toReversed(),
     });
     return {
       departEpochSeconds: window.startEpochSeconds + departure.time,
       arriveEpochSeconds: window.startEpochSeconds + arrival.time,
       rides: departure.rides.map(ride => createRide(window, ride)),
     };
-  }
+  });
+}
+
+/**
+ * Finds the journeys of the next `departureCount` departures from `departEpochSeconds` on, within 24 hours,
+ * earliest arrival first. `origins` and `destinations` are `{ stopIndex, seconds }`; each stop appears once.
+ */
+export function planJourneys(timetable, { origins, destinations, departEpochSeconds, departureCount }) {
+  const window = timetable.getConnectionWindow(getViennaDate(departEpochSeconds * 1000));
+  const search = {
+    window,
+    forward: createForwardDirection(timetable, window),
+    backward: createBackwardDirection(timetable, window),
+    outbound: { sources: origins, targets: destinations },
+    inbound: { sources: destinations, targets: origins },
+  };
+  let startTime = departEpochSeconds - window.startEpochSeconds;
+  const endTime = startTime + SEARCH_HORIZON_SECONDS;
 
   const journeysByKey = new Map();
   for (let count = 0; count < departureCount; count += 1) {
-    const arrivals = scanConnections(window, forward, {
-      sources: origins,
-      targets: destinations,
-      startTime,
-      endTime,
-      slackSeconds: FEWER_CHANGES_SLACK_SECONDS,
-      maxRideCount: MAX_RIDE_COUNT,
-    });
-    if (arrivals.length === 0) {
+    const corridor = findCorridor(search, startTime, endTime);
+    if (!corridor) {
       break;
     }
-    const [fastestJourney] = arrivals.map(arrival => {
-      const key = `${arrival.time} ${arrival.rides.length}`;
-      journeysByKey.set(key, journeysByKey.get(key) ?? findLatestJourney(arrival));
-      return journeysByKey.get(key);
-    });
-    startTime = fastestJourney.departEpochSeconds - window.startEpochSeconds + 1;
+    const journeys = listCorridorJourneys(search, corridor);
+    journeys.forEach(journey =>
+      journeysByKey.set(`${journey.arriveEpochSeconds} ${journey.rides.length}`, journey),
+    );
+    startTime = journeys[0].departEpochSeconds - window.startEpochSeconds + 1;
   }
-  const journeys = [...journeysByKey.values()];
-  return journeys
-    .filter(journey => !hasNeedlessChange(journey, journeys))
+  return [...journeysByKey.values()]
+    .filter((journey, index, journeys) => !hasNeedlessChange(journey, journeys))
     .sort((first, second) => first.arriveEpochSeconds - second.arriveEpochSeconds);
 }

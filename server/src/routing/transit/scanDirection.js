@@ -1,5 +1,5 @@
-// A backward scan is a forward scan of the mirrored timetable: times are negated, boarding and alighting swap,
-// and the connections are read from last to first. `sign` is both the factor for times and the index step.
+// A backward scan is a forward scan of the mirrored timetable: times are multiplied by `sign`, boarding and
+// alighting swap, and the caller passes the connections from last to first.
 
 export function createForwardDirection(timetable, window) {
   return {
@@ -9,7 +9,6 @@ export function createForwardDirection(timetable, window) {
     alightingStops: window.arrivalStops,
     alightingTimes: window.arrivalTimes,
     transfersByStop: timetable.outgoingTransfers,
-    getStartIndex: time => window.firstIndexes[time],
   };
 }
 
@@ -21,6 +20,5 @@ export function createBackwardDirection(timetable, window) {
     alightingStops: window.departureStops,
     alightingTimes: window.departureTimes,
     transfersByStop: timetable.incomingTransfers,
-    getStartIndex: time => window.firstIndexes[time + 1] - 1,
   };
 }

@@ -5,7 +5,7 @@ import { groupStations } from './stations.js';
 import { createStopIndex } from './stopIndex.js';
 import { createTransfers } from './transfers.js';
 
-const MAX_CACHED_CONNECTION_COUNT = 16_000_000;
+const MAX_CACHED_CONNECTION_COUNT = 12_000_000;
 const MAX_CACHED_DATE_COUNT = 64;
 
 /** Replaces the indexes within one feed by references, so that feeds can be concatenated. */

@@ -1,21 +1,19 @@
-import { NO_STOP } from './connectionWindow.js';
+import { NO_STOP, UNREACHED_TIME } from './connectionWindow.js';
 import { addLabel, findBoardingLabel, isDominated } from './labelBag.js';
 
-const UNREACHED_TIME = 2 ** 30;
 const EMPTY_BAG = [];
 
 /**
- * One Connection Scan (Dibbelt et al., 2018) with the number of rides as a second criterion.
+ * A Connection Scan with the number of rides as a second criterion.
  * Inside the scan every time is multiplied by `direction.sign`, so that less is always better.
  */
-class ConnectionScan {
-  constructor(window, direction, { targets, endTime, slackSeconds, maxRideCount }) {
+class ParetoScan {
+  constructor(window, direction, { targets, endTime, maxRideCount = Infinity }) {
     const stopCount = direction.transfersByStop.length;
     this.window = window;
     this.direction = direction;
     this.targetSecondsByStop = new Map(targets.map(({ stopIndex, seconds }) => [stopIndex, seconds]));
     this.timeLimit = direction.sign * endTime;
-    this.slackSeconds = slackSeconds;
     this.maxRideCount = maxRideCount;
     this.results = EMPTY_BAG;
     this.alightingBags = new Array(stopCount).fill(EMPTY_BAG);
@@ -81,17 +79,14 @@ class ConnectionScan {
     const { rideCount } = alighting;
     if (time <= this.timeLimit && !isDominated(this.results, time, rideCount, walkSeconds)) {
       this.results = addLabel(this.results, { time, rideCount, walkSeconds, alighting });
-      // No later journey can have fewer rides than one.
-      this.timeLimit = Math.min(this.timeLimit, rideCount === 1 ? time : time + this.slackSeconds);
     }
   }
 
-  scanFrom(startTime) {
-    const { departureTimes, runIndexes } = this.window;
+  scanConnections(connectionIndexes) {
+    const { runIndexes } = this.window;
     const { sign, boardingStops, boardingTimes, alightingStops, alightingTimes } = this.direction;
     const { earliestBoardingTimes, rideIndexByRun, rides } = this;
-    let index = this.direction.getStartIndex(startTime);
-    while (index >= 0 && index < departureTimes.length && sign * departureTimes[index] <= this.timeLimit) {
+    for (const index of connectionIndexes) {
       const runIndex = runIndexes[index];
       const boardingStop = boardingStops[index];
       const boardingTime = sign * boardingTimes[index];
@@ -106,7 +101,6 @@ class ConnectionScan {
           index,
         );
       }
-      index += sign;
     }
   }
 }
@@ -123,19 +117,17 @@ function listRides(alighting) {
 }
 
 /**
- * Scans from `startTime` to at most `endTime`. `sources` and `targets` are `{ stopIndex, seconds }`, with the time
- * between the stop and that end of the journey; each stop appears once. Returns `{ time, rides }`: first the best
- * time at the far end, then journeys with fewer rides that are at most `slackSeconds` worse.
+ * Takes the same query as `scanReachability`. Returns `{ time, rides }` for the best time at the far end,
+ * then for each worse time up to `endTime` that needs fewer rides.
  */
-export function scanConnections(window, direction, query) {
-  const scan = new ConnectionScan(window, direction, query);
+export function scanParetoJourneys(window, direction, query) {
+  const scan = new ParetoScan(window, direction, query);
   for (const { stopIndex, seconds } of query.sources) {
     const time = direction.sign * query.startTime + seconds;
     scan.addBoardingLabel(stopIndex, { time, rideCount: 0, walkSeconds: seconds, alighting: null });
   }
-  scan.scanFrom(query.startTime);
+  scan.scanConnections(query.connectionIndexes);
   return scan.results
-    .filter(result => result.time <= scan.timeLimit)
-    .sort((first, second) => first.time - second.time)
+    .toSorted((first, second) => first.time - second.time)
     .map(result => ({ time: direction.sign * result.time, rides: listRides(result.alighting) }));
 }
