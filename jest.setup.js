@@ -9,3 +9,8 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // The preset reports version 0, for which Paper animates shadows natively and throws.
 Platform.constants.reactNativeVersion.minor = 86;
+
+// Responses arrive over real HTTP at any moment, so updates cannot be confined to act(); tests wait with findBy.
+beforeAll(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

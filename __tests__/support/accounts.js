@@ -15,6 +15,7 @@ const NON_MEMBER = {
   phone: '+436600000000',
   role: 'user',
   isReporter: false,
+  isReporterBlocked: false,
   createdAt: '2026-01-01T00:00:00.000Z',
   memberNumber: null,
   membership: { status: 'none', validUntil: null, hasTravelCover: false },
