@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import useExternalApps from '../../hooks/useExternalApps';
+import ActionButton from '../common/ActionButton';
+
+export default function InjuryCallButton() {
+  const { t } = useTranslation();
+  const { callNumber } = useExternalApps();
+  return (
+    <ActionButton
+      variant="emergency"
+      icon="phone"
+      label={t('help.injuryCall')}
+      onPress={() => callNumber('112')}
+    />
+  );
+}
