@@ -15,8 +15,8 @@ describe('import members', () => {
   it('reads a file saved by an Austrian spreadsheet', async () => {
     const { importContent, database } = await createTestContext();
     const content =
-      '\uFEFFMitgliederliste;;;;;\r\n;;;;;\r\nMitgliedsnummer;E-Mail;Name;Status;Gültig bis;Reiseschutz\r\n' +
-      '10 482 913; Anna@Example.AT ;Anna Müller;Aktiv;31.12.2027;WAHR\r\n';
+      '\uFEFFMitgliederliste;;;;;\r\n;;;;;\r\nMitgliedsnummer;E-Mail;Name;Status;Gültig bis;Reiseschutz;Produktart;Produkt\r\n' +
+      '10 482 913; Anna@Example.AT ;Anna Müller;Aktiv;31.12.2027;WAHR;;\r\n';
 
     await importContent('members', { fileName: 'members.csv', content });
 
@@ -87,6 +87,14 @@ describe('import members', () => {
 
     expect(notices).toContain('Duplicate address anna@example.at: members 500, 501');
     expect((await testContext.api.get('/me').set(headers)).body.memberNumber).toBeNull();
+  });
+
+  it('refuses a file without the cover column instead of clearing all cover', async () => {
+    const content = 'memberNumber,email,displayName,status,validUntil\n500,,Anna,active,';
+
+    const result = refusalContext.importContent('members', { fileName: 'members.csv', content });
+
+    await expect(result).rejects.toThrow('The file has no column "hasTravelCover"');
   });
 
   it.each([

@@ -30,20 +30,25 @@ function parseEmail(text) {
   return email;
 }
 
+/** The value may be empty, but a missing or misnamed column would clear it for every member. */
+function requireColumn(field) {
+  return { ...field, isRequired: true };
+}
+
 export const MEMBER_FORMAT = {
   fields: {
     memberNumber: createField(parseMemberNumber, { isRequired: true, aliases: ['Mitgliedsnummer'] }),
-    email: createField(parseEmail, { aliases: ['E-Mail-Adresse'] }),
+    email: requireColumn(createField(parseEmail, { aliases: ['E-Mail-Adresse'] })),
     displayName: createTextField({ isRequired: true, maxLength: MAX_NAME_LENGTH, aliases: ['Name'] }),
     status: createEnumField({
       isRequired: true,
       values: ['active', 'expired', 'none'],
       synonyms: { aktiv: 'active', abgelaufen: 'expired', keine: 'none' },
     }),
-    validUntil: createDateField({ aliases: ['Gültig bis'] }),
-    hasTravelCover: createBooleanField({ aliases: ['Reiseschutz'] }),
-    productType: createTextField({ maxLength: MAX_NAME_LENGTH, aliases: ['Produktart'] }),
-    productName: createTextField({ maxLength: MAX_NAME_LENGTH, aliases: ['Produkt'] }),
+    validUntil: requireColumn(createDateField({ aliases: ['Gültig bis'] })),
+    hasTravelCover: requireColumn(createBooleanField({ aliases: ['Reiseschutz'] })),
+    productType: requireColumn(createTextField({ maxLength: MAX_NAME_LENGTH, aliases: ['Produktart'] })),
+    productName: requireColumn(createTextField({ maxLength: MAX_NAME_LENGTH, aliases: ['Produkt'] })),
     productDescription: createTextField({ maxLength: 1000, aliases: ['Produktbeschreibung'] }),
     productValidFrom: createDateField({ aliases: ['Produkt gültig ab'] }),
     productValidUntil: createDateField({ aliases: ['Produkt gültig bis'] }),
