@@ -5,6 +5,7 @@ import { findVehicle } from '../repositories/vehicle.repository.js';
 import { normalizePhoneNumber } from '../utils/phoneNumber.js';
 import { createReferenceCode } from '../utils/referenceCode.js';
 import { parseOptionalPosition, queueCaseEvent } from './caseRules.service.js';
+import { describePosition } from './geocode.service.js';
 
 const ENDED_STATES = ['closed', 'cancelled'];
 const INTERNAL_FIELDS = ['memberNumber', 'memberName', 'corrections', 'dispatcherId', 'dispatcherName'];
@@ -13,6 +14,16 @@ export function convertToMemberView(breakdownCase) {
   return Object.fromEntries(
     Object.entries(breakdownCase).filter(([name]) => !INTERNAL_FIELDS.includes(name)),
   );
+}
+
+/** The address index is a rebuildable file, and a damaged one must not keep a member from getting help. */
+function findAddress(context, position) {
+  try {
+    return describePosition(context, position)?.label ?? null;
+  } catch (error) {
+    context.logger.error({ stack: error.stack }, 'reverse geocoding failed');
+    return null;
+  }
 }
 
 /** Returns the normalised position, description, phone and note of a request body. */
@@ -30,7 +41,7 @@ export function parseBreakdownDetails(context, body) {
     lat,
     lng,
     accuracyMeters: lat === null ? null : (body.accuracyMeters ?? null),
-    address: null,
+    address: lat === null ? null : findAddress(context, { lat, lng }),
     locationDescription,
     phone: normalizePhoneNumber(body.phone),
     note: body.note?.trim() ?? '',
