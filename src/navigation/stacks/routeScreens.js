@@ -1,1 +1,3 @@
-export const ROUTE_SCREENS = [];
+import LocationSearchScreen from '../../screens/Routes/LocationSearchScreen';
+
+export const ROUTE_SCREENS = [{ name: 'LocationSearch', getComponent: () => LocationSearchScreen }];
