@@ -99,7 +99,8 @@ export function listRoadsInBounds(database, bounds, roadClasses) {
     database,
     `SELECT road_class AS roadClass, roads.name, town, is_tunnel AS isTunnel, coordinates
      FROM roads LEFT JOIN locations USING (street_id)
-     WHERE ${INTERSECTS_BOUNDS} AND road_class IN (SELECT value FROM json_each(@roadClasses))`,
+     WHERE ${INTERSECTS_BOUNDS} AND road_class IN (SELECT value FROM json_each(@roadClasses))
+     ORDER BY roads.id`,
   ).all({ ...bounds, roadClasses: JSON.stringify(roadClasses) });
   return rows.map(row => ({ ...row, coordinates: JSON.parse(row.coordinates) }));
 }
