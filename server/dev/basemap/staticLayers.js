@@ -18,13 +18,19 @@ export const createFeature = (type, coordinates, properties = {}) => ({
 
 function getAustriaOutline() {
   const topology = createRequire(import.meta.url)('world-atlas/countries-10m.json');
-  const austria = topology.objects.countries.geometries.find(({ properties }) => properties.name === 'Austria');
+  const austria = topology.objects.countries.geometries.find(
+    ({ properties }) => properties.name === 'Austria',
+  );
   return feature(topology, austria);
 }
 
 function createTownFeature({ point, name, population }) {
   const minZoom = MIN_POPULATIONS.findIndex(minPopulation => population >= minPopulation);
-  return createFeature('Point', point, { name, population, minZoom: minZoom < 0 ? MIN_POPULATIONS.length : minZoom });
+  return createFeature('Point', point, {
+    name,
+    population,
+    minZoom: minZoom < 0 ? MIN_POPULATIONS.length : minZoom,
+  });
 }
 
 /** GeoJSON features by tile layer. A feature with a `minZoom` is left out of tiles below that level. */

@@ -16,7 +16,10 @@ const TILE_MARGIN_SHARE = 0.02;
 
 const tileCache = new LRUCache({ max: 2000 });
 const createTileIndex = features => geojsonvt({ type: 'FeatureCollection', features }, { indexMaxZoom: 0 });
-const staticIndexes = Object.entries(STATIC_LAYERS).map(([name, features]) => [name, createTileIndex(features)]);
+const staticIndexes = Object.entries(STATIC_LAYERS).map(([name, features]) => [
+  name,
+  createTileIndex(features),
+]);
 
 function getTileBounds({ zoom, x, y }) {
   const getLongitude = column => (column / 2 ** zoom) * 360 - 180;
@@ -33,7 +36,11 @@ function getTileBounds({ zoom, x, y }) {
 function listRoadFeatures(addressIndex, tile) {
   const roadClasses = Object.keys(ROAD_MIN_ZOOMS).filter(roadClass => tile.zoom >= ROAD_MIN_ZOOMS[roadClass]);
   const features = new Map();
-  for (const { roadClass, name, coordinates } of listRoadsInBounds(addressIndex, getTileBounds(tile), roadClasses)) {
+  for (const { roadClass, name, coordinates } of listRoadsInBounds(
+    addressIndex,
+    getTileBounds(tile),
+    roadClasses,
+  )) {
     const streetLabel = tile.zoom >= ROAD_NAME_MIN_ZOOM ? name : null;
     const label = (roadClass === 'motorway' ? name?.split(' ')[0] : streetLabel) ?? '';
     const featureKey = `${roadClass} ${label}`;
@@ -53,8 +60,11 @@ function listRoadFeatures(addressIndex, tile) {
 
 function createTile(context, manifest, tile) {
   const { zoom, x, y } = tile;
-  const hidesApproximations = manifest && !manifest.source.startsWith(SAMPLE_SOURCE_PREFIX) && zoom > APPROXIMATE_MAX_ZOOM;
-  const indexes = staticIndexes.filter(([name]) => !hidesApproximations || !APPROXIMATE_LAYERS.includes(name));
+  const hidesApproximations =
+    manifest && !manifest.source.startsWith(SAMPLE_SOURCE_PREFIX) && zoom > APPROXIMATE_MAX_ZOOM;
+  const indexes = staticIndexes.filter(
+    ([name]) => !hidesApproximations || !APPROXIMATE_LAYERS.includes(name),
+  );
   if (manifest) {
     indexes.push(['road', createTileIndex(listRoadFeatures(getAddressIndex(context), tile))]);
   }

@@ -6,11 +6,10 @@ import { extractHouseNumber, splitWords } from '../geocoding/searchText.js';
 import { getStopIndex } from '../geocoding/stopIndex.js';
 import { listMatchingHouses, listMatchingLocations } from '../repositories/locationSearch.repository.js';
 import { getDistanceMeters } from '../utils/geometry.js';
+import { listStations } from './timetable.service.js';
 
 const MAX_RESULT_COUNT = 10;
 const DUPLICATE_DISTANCE_METERS = 500;
-
-const listStopGroups = () => [];
 
 function createResult({ type, name, town, locality, lat, lng }, position) {
   const label = town && town !== name ? `${name}, ${town}` : name;
@@ -37,7 +36,7 @@ const isDuplicate = (first, second) =>
 
 /** Finds towns, streets, houses, landmarks and stops. Equally good matches are ordered by distance to `position`. */
 export async function searchLocations(context, { query, position }) {
-  const stops = await listStopGroups(context);
+  const stops = listStations(context);
   const stopIndex = stops.length > 0 ? await getStopIndex(stops) : null;
   const addressIndex = getAddressIndex(context);
   if (!addressIndex && !stopIndex) {

@@ -1,7 +1,7 @@
-import polyline from '@mapbox/polyline';
 import pLimit from 'p-limit';
 import { UnavailableError } from '../errors.js';
 import { createStreetResourceCache } from '../routing/streets/streetData.js';
+import { StreetRoute } from '../routing/streets/streetRoute.js';
 import { createValhallaConfig, loadValhalla } from '../routing/streets/valhalla.js';
 import { getDistanceMeters } from '../utils/geometry.js';
 
@@ -10,7 +10,6 @@ const MAX_CONCURRENT_REQUEST_COUNT = 2;
 const MAX_QUEUED_REQUEST_COUNT = 200;
 const MAX_STREET_DISTANCE_METERS = 1000;
 const MAX_WALKING_TARGET_OFFSET_METERS = 150;
-const SHAPE_PRECISION = 6;
 
 const MODES = {
   car: { costing: 'auto', maxDistanceMeters: Infinity },
@@ -52,20 +51,9 @@ async function callValhalla(context, action, request) {
   }
 }
 
-function getMainRoadName(maneuvers) {
-  const lengthsByName = new Map();
-  for (const { street_names: names, length } of maneuvers) {
-    if (names) {
-      lengthsByName.set(names[0], (lengthsByName.get(names[0]) ?? 0) + length);
-    }
-  }
-  const [longestEntry] = [...lengthsByName].sort((first, second) => second[1] - first[1]);
-  return longestEntry?.[0] ?? null;
-}
-
 /**
  * Routes by `mode` (car, bike or walk) between two `{ lat, lng }` positions. Resolves to
- * `{ status: 'ok', route: { durationSeconds, distanceMeters, coordinates, mainRoadName } }`, or to a `status` of
+ * `{ status: 'ok', route }` with a StreetRoute, or to a `status` of
  * `no_data` (no graph), `outside_area` (no street within 1 km of an end), `too_far` or `no_route`.
  */
 export async function findStreetRoute(context, { mode, from, to }) {
@@ -75,18 +63,7 @@ export async function findStreetRoute(context, { mode, from, to }) {
   }
   const request = { costing, locations: [from, to].map(toLocation), directions_type: 'maneuvers' };
   const { status, response } = await callValhalla(context, 'route', request);
-  if (status !== 'ok') {
-    return { status };
-  }
-
-  const [{ summary, shape, maneuvers }] = response.trip.legs;
-  const route = {
-    durationSeconds: Math.round(summary.time),
-    distanceMeters: Math.round(summary.length * 1000),
-    coordinates: polyline.toGeoJSON(shape, SHAPE_PRECISION).coordinates,
-    mainRoadName: getMainRoadName(maneuvers),
-  };
-  return { status, route };
+  return status === 'ok' ? { status, route: new StreetRoute(response.trip.legs[0]) } : { status };
 }
 
 /** One position without a street fails a whole matrix, so such positions are found first. */

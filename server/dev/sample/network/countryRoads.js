@@ -27,10 +27,13 @@ function listNeighbourPairs(ends) {
     const hasBypass = other =>
       neighbours.some(
         third =>
-          Math.max(getDistance(index, third), getDistance(third, other)) < getDistance(index, other) * BYPASS_LEG_SHARE,
+          Math.max(getDistance(index, third), getDistance(third, other)) <
+          getDistance(index, other) * BYPASS_LEG_SHARE,
       );
     return neighbours
-      .filter(other => other > index && getDistance(index, other) < MAX_ROAD_LENGTH_METERS && !hasBypass(other))
+      .filter(
+        other => other > index && getDistance(index, other) < MAX_ROAD_LENGTH_METERS && !hasBypass(other),
+      )
       .map(other => [end, ends[other]]);
   });
 }
@@ -40,7 +43,11 @@ function createWindingCourse(start, end, random) {
   const bearing = ruler.bearing(start, end);
   const bends = [0.25, 0.5, 0.75].map(share => {
     const offsetMeters = lengthMeters * random.nextNumber(-MAX_BEND_SHARE, MAX_BEND_SHARE);
-    return ruler.destination(ruler.destination(start, lengthMeters * share, bearing), offsetMeters, bearing + 90);
+    return ruler.destination(
+      ruler.destination(start, lengthMeters * share, bearing),
+      offsetMeters,
+      bearing + 90,
+    );
   });
   return createCurve([start, ...bends, end].map(roundPoint), VERTEX_STEP_METERS);
 }

@@ -10,7 +10,10 @@ export const getPointKey = ([lng, lat]) => Math.round(lng * 1e6) * 1e8 + Math.ro
 /** Minor streets pass under a motorway; every other crossing is a junction. */
 function canMeet(first, second) {
   const highways = [first.highway, second.highway];
-  return first !== second && (!highways.includes('motorway') || highways.every(type => MAIN_HIGHWAYS.includes(type)));
+  return (
+    first !== second &&
+    (!highways.includes('motorway') || highways.every(type => MAIN_HIGHWAYS.includes(type)))
+  );
 }
 
 function findIntersection({ start, end }, other) {
@@ -28,7 +31,9 @@ function groupByCell(segments) {
   const cells = new Map();
   for (const segment of segments) {
     const [[west, east], [south, north]] = [0, 1].map(axis =>
-      [Math.min, Math.max].map(pick => Math.floor(pick(segment.start[axis], segment.end[axis]) / CELL_SIZE_DEGREES)),
+      [Math.min, Math.max].map(pick =>
+        Math.floor(pick(segment.start[axis], segment.end[axis]) / CELL_SIZE_DEGREES),
+      ),
     );
     for (let x = west; x <= east; x += 1) {
       for (let y = south; y <= north; y += 1) {
@@ -42,7 +47,9 @@ function groupByCell(segments) {
 
 function insertCrossings(roads) {
   const segmentLists = roads.map(road =>
-    road.coordinates.slice(1).map((end, index) => ({ road, start: road.coordinates[index], end, crossings: [] })),
+    road.coordinates
+      .slice(1)
+      .map((end, index) => ({ road, start: road.coordinates[index], end, crossings: [] })),
   );
   for (const segments of groupByCell(segmentLists.flat())) {
     segments.forEach((segment, index) => {
@@ -100,6 +107,9 @@ export function connectRoads(roads) {
   }
   return joinedRoads
     .filter(road => reachedRoads.has(road))
-    .map(road => ({ ...road, coordinates: trimStubs(road.coordinates, point => listRoadsAt(point).length > 1) }))
+    .map(road => ({
+      ...road,
+      coordinates: trimStubs(road.coordinates, point => listRoadsAt(point).length > 1),
+    }))
     .filter(road => road.coordinates.length > 1);
 }

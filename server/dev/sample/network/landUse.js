@@ -50,7 +50,10 @@ function createCityParks(city) {
 
 /** The 20 cities, then every other town whose built-up area does not overlap a larger one. */
 export const NETWORK_TOWNS = listTowns();
-export const SAMPLE_PARKS = [...VIENNA_PARKS, ...NETWORK_TOWNS.filter(town => town.isCity).flatMap(createCityParks)];
+export const SAMPLE_PARKS = [
+  ...VIENNA_PARKS,
+  ...NETWORK_TOWNS.filter(town => town.isCity).flatMap(createCityParks),
+];
 
 function createAreaTest(areas) {
   const polygons = areas.map(({ ring }) => {
@@ -58,7 +61,9 @@ function createAreaTest(areas) {
     return { geometry, bounds: bbox(geometry) };
   });
   return point =>
-    polygons.some(({ geometry, bounds }) => ruler.insideBBox(point, bounds) && booleanPointInPolygon(point, geometry));
+    polygons.some(
+      ({ geometry, bounds }) => ruler.insideBBox(point, bounds) && booleanPointInPolygon(point, geometry),
+    );
 }
 
 const findRiverVertices = createProximitySearch(listVertices(SAMPLE_RIVERS));
@@ -68,6 +73,8 @@ export const isInPark = createAreaTest(SAMPLE_PARKS);
 
 export function isInRiver(point, { minWidthMeters = 0 } = {}) {
   return findRiverVertices(point, MAX_RIVER_SEARCH_METERS).some(
-    ({ line, point: riverPoint }) => line.widthMeters >= minWidthMeters && ruler.distance(point, riverPoint) < line.widthMeters / 2 + RIVER_BANK_METERS,
+    ({ line, point: riverPoint }) =>
+      line.widthMeters >= minWidthMeters &&
+      ruler.distance(point, riverPoint) < line.widthMeters / 2 + RIVER_BANK_METERS,
   );
 }

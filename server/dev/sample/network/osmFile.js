@@ -30,13 +30,18 @@ function getPlaceType({ population, isCity }) {
 }
 
 function listNamedNodes(roads) {
-  const findStreetVertices = createProximitySearch(listVertices(roads.filter(road => road.town?.name === 'Wien')));
+  const findStreetVertices = createProximitySearch(
+    listVertices(roads.filter(road => road.town?.name === 'Wien')),
+  );
   return [
     ...NETWORK_TOWNS.map(town => ({
       point: town.point,
       tags: { place: getPlaceType(town), name: town.name, population: String(town.population) },
     })),
-    ...VIENNA_DISTRICTS.map(district => ({ point: toPoint(district), tags: { place: 'suburb', name: district.name } })),
+    ...VIENNA_DISTRICTS.map(district => ({
+      point: toPoint(district),
+      tags: { place: 'suburb', name: district.name },
+    })),
     ...VIENNA_PARKS.map(({ name, ring }) => ({
       point: findStreetVertices(ring[0], 1000)[0]?.point ?? ring[0],
       tags: { leisure: 'park', name, 'addr:city': 'Wien' },
@@ -58,7 +63,9 @@ function listHouseNodes(roads) {
 
       return Array.from({ length: houseCount }, (unused, index) => {
         const houseNumber = firstNumber + index;
-        const [point, nextPoint] = [0.5, 0.6].map(share => ruler.along(coordinates, (index + share) * spacingMeters));
+        const [point, nextPoint] = [0.5, 0.6].map(share =>
+          ruler.along(coordinates, (index + share) * spacingMeters),
+        );
         const sideBearing = ruler.bearing(point, nextPoint) + (houseNumber % 2 === 0 ? 90 : -90);
         return {
           point: ruler.destination(point, HOUSE_SETBACK_METERS, sideBearing),

@@ -25,7 +25,11 @@ function createNeighbourhoods(town, random) {
   const count = Math.max(1, Math.round((town.radiusMeters / NEIGHBOURHOOD_RADIUS_METERS) ** 2));
   const centers = Array.from({ length: count }, (unused, index) => {
     const distanceMeters = NEIGHBOURHOOD_RADIUS_METERS * Math.sqrt(index) * random.nextNumber(0.97, 1.03);
-    return ruler.destination(town.point, distanceMeters, index * GOLDEN_ANGLE_DEGREES + random.nextNumber(-3, 3));
+    return ruler.destination(
+      town.point,
+      distanceMeters,
+      index * GOLDEN_ANGLE_DEGREES + random.nextNumber(-3, 3),
+    );
   });
   const toMeters = ([lng, lat]) => [(lng - town.lng) * ruler.kx, (lat - town.lat) * ruler.ky];
   const triangulation = Delaunay.from(centers.map(toMeters));
@@ -44,11 +48,17 @@ function createGridLines({ center, extentMeters, bearing }, random) {
     const spacingMeters = familyIndex === 0 ? 125 : 175;
     const [phase, amplitudeMeters] = [random.nextNumber(0, 6), random.nextNumber(5, 30)];
     const lines = [];
-    for (let offset = -extentMeters; offset < extentMeters; offset += spacingMeters * random.nextNumber(0.8, 1.25)) {
+    for (
+      let offset = -extentMeters;
+      offset < extentMeters;
+      offset += spacingMeters * random.nextNumber(0.8, 1.25)
+    ) {
       const line = [];
       for (let along = -extentMeters; along <= extentMeters; along += VERTEX_STEP_METERS) {
         const bend = amplitudeMeters * Math.sin(along / 330 + offset / 700 + phase);
-        line.push(ruler.destination(ruler.destination(center, along, lineBearing), offset + bend, lineBearing + 90));
+        line.push(
+          ruler.destination(ruler.destination(center, along, lineBearing), offset + bend, lineBearing + 90),
+        );
       }
       lines.push(line);
     }
@@ -92,7 +102,9 @@ function createTownStreets(town, findMainRoadVertices) {
 
   const gridStreets = neighbourhoods.flatMap(({ center, corners, containsPoint }) => {
     const [vertex] = findMainRoadVertices(center, NEIGHBOURHOOD_RADIUS_METERS);
-    const bearing = vertex ? getBearingAt(vertex.line.coordinates, vertex.index) : ruler.bearing(town.point, center);
+    const bearing = vertex
+      ? getBearingAt(vertex.line.coordinates, vertex.index)
+      : ruler.bearing(town.point, center);
     const cornerDistances = corners.map(corner => ruler.distance(center, corner));
     const extentMeters = Math.min(Math.max(...cornerDistances), NEIGHBOURHOOD_RADIUS_METERS * 2.2);
     return createGridLines({ center, extentMeters, bearing }, random).flatMap(line =>
