@@ -11,6 +11,8 @@ const RowDivider = () => <Divider bold />;
  * `Row` is a memoized component that receives `{ item }`; `emptyState` shows when `items` is empty.
  */
 export default function LayerList({ query, items, header, Row, emptyState }) {
+  // A stored response may cover another area, so it cannot tell that this one is empty.
+  const shownQuery = items.length === 0 && !query.isCurrent ? { ...query, data: undefined } : query;
   return (
     <BottomSheetFlatList
       data={items}
@@ -22,7 +24,7 @@ export default function LayerList({ query, items, header, Row, emptyState }) {
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <QueryView query={query} isPlain>
+          <QueryView query={shownQuery} isPlain>
             {() => items.length === 0 && emptyState}
           </QueryView>
         </View>
