@@ -1,0 +1,24 @@
+import { useSelector } from 'react-redux';
+import { favouriteApi } from '../services/favouriteApi';
+import { selectFavourites } from '../store/slices/favouritesSlice';
+import { extractTarget, getSummaryName, isSameTarget, MAX_FAVOURITE_COUNT } from '../utils/favourites';
+import useCachedQuery from './useCachedQuery';
+
+/** Returns `favourites` as `{ targetType, targetId, name, summary }`. `summary` is null while unknown or gone. */
+export default function useFavouriteSummaries() {
+  const favourites = useSelector(selectFavourites);
+  const targets = favourites.slice(0, MAX_FAVOURITE_COUNT).map(extractTarget);
+  const query = useCachedQuery(favouriteApi.endpoints.listFavouriteSummaries, targets, {
+    cacheKey: 'favouriteSummaries',
+    isEssential: true,
+    skip: targets.length === 0,
+  });
+
+  function addSummary(favourite) {
+    const summary =
+      query.data?.items.find(item => isSameTarget(item, favourite))?.[favourite.targetType] ?? null;
+    return { ...favourite, name: getSummaryName(summary) ?? favourite.name, summary };
+  }
+
+  return { favourites: favourites.map(addSummary), query };
+}

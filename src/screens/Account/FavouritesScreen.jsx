@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import ListRow from '../../components/common/ListRow';
+import OfflineBanner from '../../components/common/OfflineBanner';
+import RowGroup from '../../components/common/RowGroup';
+import StateMessage from '../../components/common/StateMessage';
+import FavouriteStar from '../../components/favourites/FavouriteStar';
+import DetailLayout from '../../components/layout/DetailLayout';
+import useFavouriteSummaries from '../../hooks/useFavouriteSummaries';
+import useOpenFavourite from '../../hooks/useOpenFavourite';
+
+const TARGET_ICONS = {
+  station: 'gas-station',
+  garage: 'parking',
+  charger: 'ev-station',
+  partner: 'tag-heart',
+  route: 'directions',
+};
+
+export default function FavouritesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { favourites, query } = useFavouriteSummaries();
+  const openFavourite = useOpenFavourite();
+
+  function renderFavourite(favourite) {
+    const { targetType, targetId, name, summary } = favourite;
+    const typeName = t(`account.favourites.types.${targetType}`);
+    return (
+      <ListRow
+        key={`${targetType}:${targetId}`}
+        icon={TARGET_ICONS[targetType]}
+        title={name ?? typeName}
+        subtitle={summary?.address ?? (name && typeName)}
+        onPress={() => openFavourite(favourite)}
+        action={<FavouriteStar targetType={targetType} targetId={targetId} name={name} />}
+      />
+    );
+  }
+
+  return (
+    <DetailLayout title={t('account.favourites.title')} onRefresh={query.refetch}>
+      <OfflineBanner query={query} />
+      {favourites.length > 0 ? (
+        <RowGroup>{favourites.map(renderFavourite)}</RowGroup>
+      ) : (
+        <StateMessage
+          icon="star-outline"
+          title={t('account.favourites.emptyTitle')}
+          text={t('account.favourites.emptyText')}
+          actionLabel={t('account.favourites.openMap')}
+          onAction={() => navigation.navigate('MapTab')}
+        />
+      )}
+    </DetailLayout>
+  );
+}

@@ -1,0 +1,57 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import SubmitButton from '../../components/account/SubmitButton';
+import DiscardGuard from '../../components/form/DiscardGuard';
+import TextField from '../../components/form/TextField';
+import DetailLayout from '../../components/layout/DetailLayout';
+import useFormSubmit from '../../hooks/useFormSubmit';
+import useSnackbar from '../../hooks/useSnackbar';
+import { accountApi } from '../../services/accountApi';
+import { profileSchema } from '../../utils/accountSchemas';
+
+/** Params: the current `displayName` and `phone`. */
+export default function ProfileFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { displayName, phone } = route.params;
+  const showSnackbar = useSnackbar();
+  const [updateProfile] = accountApi.useUpdateProfileMutation();
+  const form = useForm({ resolver: yupResolver(profileSchema), defaultValues: { displayName, phone } });
+
+  async function sendProfile(values) {
+    await updateProfile(values).unwrap();
+    showSnackbar(t('account.saved'));
+    navigation.goBack();
+  }
+
+  const submission = useFormSubmit(form, sendProfile, 'account');
+
+  return (
+    <DetailLayout
+      title={t('account.details.edit')}
+      footer={<SubmitButton submission={submission} label={t('common.save')} />}
+    >
+      <TextField
+        control={form.control}
+        name="displayName"
+        label={t('account.name')}
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('phone')}
+      />
+      <TextField
+        control={form.control}
+        name="phone"
+        label={t('account.details.phone')}
+        hint={t('account.details.phoneHint')}
+        inputMode="tel"
+        autoComplete="tel"
+        returnKeyType="done"
+        onSubmitEditing={submission.submitForm}
+      />
+      <DiscardGuard control={form.control} />
+    </DetailLayout>
+  );
+}

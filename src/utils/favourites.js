@@ -1,0 +1,14 @@
+export const MAX_FAVOURITE_COUNT = 200;
+
+export function isSameTarget(first, second) {
+  return first.targetType === second.targetType && first.targetId === second.targetId;
+}
+
+export function extractTarget({ targetType, targetId }) {
+  return { targetType, targetId };
+}
+
+/** The name of a station, garage, charger, partner branch or saved route. */
+export function getSummaryName(summary) {
+  return summary?.name ?? summary?.partnerName ?? summary?.operator ?? null;
+}
