@@ -1,10 +1,12 @@
-const renderNothing = () => null;
+import GarageFilters from './GarageFilters';
+import GarageMarkers from './GarageMarkers';
+import GarageSheet from './GarageSheet';
 
 export const GARAGE_LAYER = {
   id: 'garages',
   icon: 'garage-variant',
-  initialFilters: {},
-  Filters: renderNothing,
-  Markers: renderNothing,
-  Sheet: renderNothing,
+  initialFilters: { hasMemberBenefit: false, isParkAndRide: false },
+  Filters: GarageFilters,
+  Markers: GarageMarkers,
+  Sheet: GarageSheet,
 };

@@ -1,10 +1,12 @@
-const renderNothing = () => null;
+import ZoneLegend from './ZoneLegend';
+import ZoneShapes from './ZoneShapes';
+import ZoneSheet from './ZoneSheet';
 
 export const ZONE_LAYER = {
   id: 'zones',
   icon: 'parking',
   initialFilters: {},
-  Filters: renderNothing,
-  Markers: renderNothing,
-  Sheet: renderNothing,
+  Filters: ZoneLegend,
+  Markers: ZoneShapes,
+  Sheet: ZoneSheet,
 };

@@ -1,1 +1,5 @@
-export const CHARGING_SCREENS = [];
+import ChargingPointScreen from '../../screens/Charging/ChargingPointScreen';
+
+export const CHARGING_SCREENS = [
+  { name: 'ChargerDetail', getComponent: () => ChargingPointScreen, path: 'charger/:chargerId' },
+];

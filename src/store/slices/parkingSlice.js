@@ -1,3 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export default createSlice({ name: 'parking', initialState: {}, reducers: {} });
+const parkingSlice = createSlice({
+  name: 'parking',
+  initialState: { reminder: null },
+  reducers: {
+    reminderScheduled: (state, { payload }) => ({ ...state, reminder: payload }),
+    reminderCancelled: state => ({ ...state, reminder: null }),
+  },
+  selectors: { selectParkingReminder: state => state.reminder },
+});
+
+export const { reminderScheduled, reminderCancelled } = parkingSlice.actions;
+export const { selectParkingReminder } = parkingSlice.selectors;
+export default parkingSlice;
