@@ -1,5 +1,7 @@
 import { MINUTE_MS } from '../config/constants';
 
+export const STOP_RADIUS_METERS = 500;
+
 const MAX_COUNTDOWN_MINUTES = 59;
 
 /** The departures that have not left by `nowMs`, each with `minutesLeft`, which is null from an hour on. */

@@ -49,3 +49,11 @@ export function findMatchingSavedRoute(savedRoutes, { from, to, modes }) {
   const cacheKey = getPlanCacheKey({ from, to, modes });
   return savedRoutes.find(savedRoute => getPlanCacheKey(savedRoute) === cacheKey);
 }
+
+/** Replaces CURRENT_POSITION by `position` under `positionLabel`; null while there is no position. */
+export function resolveRouteEnd(end, position, positionLabel) {
+  if (!end?.isCurrentPosition) {
+    return end;
+  }
+  return position && { ...end, lat: position.lat, lng: position.lng, label: positionLabel };
+}

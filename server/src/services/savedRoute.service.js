@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { runInTransaction } from '../config/database.js';
 import { ConflictError, NotFoundError } from '../errors.js';
+import { deleteFavourite } from '../repositories/favourite.repository.js';
 import {
   deleteSavedRouteRow,
   findSavedRoute,
@@ -51,5 +53,8 @@ export function renameSavedRoute(context, { routeId, userId, name }) {
 
 export function deleteSavedRoute(context, { routeId, userId }) {
   getSavedRoute(context, { routeId, userId });
-  deleteSavedRouteRow(context.database, routeId);
+  runInTransaction(context.database, () => {
+    deleteFavourite(context.database, { userId, targetType: 'route', targetId: routeId });
+    deleteSavedRouteRow(context.database, routeId);
+  });
 }

@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import useFormatters from '../../hooks/useFormatters';
+import { listRides } from '../../utils/routeOption';
+import { joinDetails } from '../../utils/text';
+import StatusTag from '../common/StatusTag';
+import SurfaceCard from '../common/SurfaceCard';
+import ThemedText from '../common/ThemedText';
+import LegChain from './LegChain';
+import OptionHeadline from './OptionHeadline';
+
+export default function RouteOptionCard({ option, isFastest, onPress }) {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const rides = listRides(option);
+
+  return (
+    <SurfaceCard onPress={onPress} style={styles.card}>
+      <OptionHeadline option={option}>
+        {isFastest && <StatusTag tone="success" label={t('routes.option.fastest')} />}
+      </OptionHeadline>
+      <LegChain legs={option.legs} />
+      {rides.length > 0 && (
+        <ThemedText variant="secondary" color="onSurfaceVariant">
+          {joinDetails(
+            option.mode === 'combined' && t(`routes.option.${option.legs[0].mode}`),
+            t('routes.option.firstRide', { stop: rides[0].from.name, time: formatTime(rides[0].departAt) }),
+            rides.length === 1
+              ? t('routes.option.direct')
+              : t('routes.option.changes', { count: rides.length - 1 }),
+          )}
+        </ThemedText>
+      )}
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 6 },
+});

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import usePlatform from '../../hooks/usePlatform';
+import usePositionLabel from '../../hooks/usePositionLabel';
+import useSavedRoutes from '../../hooks/useSavedRoutes';
+import useSnackbar from '../../hooks/useSnackbar';
+import { savedRouteApi } from '../../services/savedRouteApi';
+import { responseStored } from '../../store/slices/responseCacheSlice';
+import { getErrorText } from '../../utils/errorText';
+import { findMatchingSavedRoute, getPlanCacheKey } from '../../utils/routePlan';
+import ActionButton from '../common/ActionButton';
+
+const pickEnd = ({ lat, lng }, label) => ({ lat, lng, label });
+
+/** Saves the ends and the mode of `option`. A guest is sent to sign in first and returns here. */
+export default function SaveRouteButton({ option, from, to }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const showSnackbar = useSnackbar();
+  const { haptics } = usePlatform();
+  const { isSignedIn, savedRoutes } = useSavedRoutes();
+  const [saveRoute, { isLoading }] = savedRouteApi.useSaveRouteMutation();
+  // "My position" would mislead once the user has moved on, so that end is saved under its address.
+  const currentEnd = [from, to].find(end => end.isCurrentPosition);
+  const { label: positionLabel } = usePositionLabel(currentEnd);
+  const [savedFrom, savedTo] = [from, to].map(end =>
+    pickEnd(end, end.isCurrentPosition ? positionLabel : end.label),
+  );
+  const route = { from: savedFrom, to: savedTo, modes: [option.mode] };
+  const savedRoute = findMatchingSavedRoute(savedRoutes, route);
+
+  async function handleSave() {
+    if (!isSignedIn) {
+      navigation.navigate('SignIn');
+      return;
+    }
+    const { error } = await saveRoute(route);
+    if (error) {
+      showSnackbar(getErrorText(t, error, 'routes'));
+      return;
+    }
+    // The option is then there offline, before the saved route was ever opened.
+    const plan = { items: [option], unavailableModes: [] };
+    dispatch(responseStored({ cacheKey: getPlanCacheKey(route), data: plan, loadedAtMs: Date.now() }));
+    haptics.confirm();
+    showSnackbar(t('routes.detail.savedMessage'));
+  }
+
+  if (savedRoute) {
+    return (
+      <ActionButton
+        variant="tonal"
+        icon="bookmark-check"
+        label={t('routes.detail.isSaved')}
+        onPress={() => navigation.navigate('SavedRoute', { routeId: savedRoute.id }, { pop: true })}
+      />
+    );
+  }
+  return (
+    <ActionButton
+      variant="tonal"
+      icon="bookmark-outline"
+      label={t('routes.detail.save')}
+      isBusy={isLoading}
+      onPress={handleSave}
+    />
+  );
+}
