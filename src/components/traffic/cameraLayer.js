@@ -1,10 +1,10 @@
-const renderNothing = () => null;
+import CameraMarkers from './CameraMarkers';
+import CameraSheet from './CameraSheet';
 
 export const CAMERA_LAYER = {
   id: 'cameras',
   icon: 'cctv',
   initialFilters: {},
-  Filters: renderNothing,
-  Markers: renderNothing,
-  Sheet: renderNothing,
+  Markers: CameraMarkers,
+  Sheet: CameraSheet,
 };

@@ -1,10 +1,12 @@
-const renderNothing = () => null;
+import TrafficFilters from './TrafficFilters';
+import TrafficMarkers from './TrafficMarkers';
+import TrafficSheet from './TrafficSheet';
 
 export const TRAFFIC_LAYER = {
   id: 'traffic',
   icon: 'car-multiple',
-  initialFilters: {},
-  Filters: renderNothing,
-  Markers: renderNothing,
-  Sheet: renderNothing,
+  initialFilters: { type: null },
+  Filters: TrafficFilters,
+  Markers: TrafficMarkers,
+  Sheet: TrafficSheet,
 };

@@ -1,0 +1,31 @@
+export const createTrafficEvent = fields => ({
+  id: 'jam',
+  type: 'jam',
+  subtype: null,
+  lat: 48.19,
+  lng: 16.41,
+  roadRef: 'A23',
+  description: 'Stau bei St. Marx',
+  direction: null,
+  directionName: null,
+  delaySeconds: null,
+  start: '2026-01-12T08:00:00.000Z',
+  end: null,
+  isPlanned: false,
+  ...fields,
+});
+
+export const createTrafficReport = fields => ({
+  id: 'report-1',
+  userId: 'user-1',
+  reference: 'V-4K7QX',
+  type: 'damage',
+  lat: 48.19872,
+  lng: 16.40011,
+  text: 'Pothole',
+  photoUri: null,
+  status: 'sent',
+  eventId: null,
+  createdAt: '2026-01-12T08:00:00.000Z',
+  ...fields,
+});

@@ -1,0 +1,21 @@
+import { memo } from 'react';
+import useTrafficEventTexts from '../../hooks/useTrafficEventTexts';
+import { TRAFFIC_EVENT_LOOKS } from '../../utils/trafficEvent';
+import IconMarker from '../map/IconMarker';
+
+function TrafficEventMarker({ item: event, ...markerProps }) {
+  const { title } = useTrafficEventTexts(event);
+  const { icon, markerColor, markerBackground } = TRAFFIC_EVENT_LOOKS[event.type];
+  return (
+    <IconMarker
+      item={event}
+      label={title}
+      icon={event.isPlanned ? 'calendar-clock' : icon}
+      color={event.isPlanned ? 'surface' : markerColor}
+      background={event.isPlanned ? 'onSurfaceVariant' : markerBackground}
+      {...markerProps}
+    />
+  );
+}
+
+export default memo(TrafficEventMarker);
