@@ -18,7 +18,7 @@ const METERS_PER_LATITUDE_DEGREE = 111_170;
 async function getPositionSouthOfRoute(offsetMeters) {
   const ends = `from=${INNSBRUCK.lat},${INNSBRUCK.lng}&to=${BLUDENZ.lat},${BLUDENZ.lng}`;
   const { items } = await callApi(`GET /routes?${ends}&modes=car`);
-  const points = polyline.decode(items[0].legs[0].polyline);
+  const points = polyline.decode(items[0].legs[0].polyline, 6);
   const [lat, lng] = points.reduce((southernmost, point) =>
     point[0] < southernmost[0] ? point : southernmost,
   );

@@ -25,8 +25,8 @@ export default function TrafficListScreen({ navigation, route: { params } }) {
   const { position } = useCurrentPosition();
   const [type, setType] = useState(null);
   const { isAlongRoute, chosenRoute } = useSelector(selectTrafficFilter);
-  const savedRoutes = useSavedRoutes().data?.items;
-  const route = chosenRoute ?? savedRoutes?.[0];
+  const { savedRoutes } = useSavedRoutes();
+  const route = chosenRoute ?? savedRoutes[0];
   const { query, events } = useTrafficEvents({ type, route: isAlongRoute ? route : undefined });
   const isRouteMissing = isAlongRoute && !route;
   const listedEvents = useMemo(

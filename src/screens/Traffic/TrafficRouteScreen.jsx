@@ -27,7 +27,7 @@ export default function TrafficRouteScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { chosenRoute } = useSelector(selectTrafficFilter);
-  const savedRoutes = useSavedRoutes().data?.items ?? [];
+  const { savedRoutes } = useSavedRoutes();
   const [from, setFrom] = useState(chosenRoute?.from);
   const [to, setTo] = useState(chosenRoute?.to);
 
