@@ -7,7 +7,7 @@ function encodeBase64(text) {
   const utf8Bytes = encodeURIComponent(text).replace(/%(\w\w)/g, (match, hex) =>
     String.fromCharCode(parseInt(hex, 16)),
   );
-  return btoa(utf8Bytes);
+  return global.btoa(utf8Bytes);
 }
 
 export const share = {
