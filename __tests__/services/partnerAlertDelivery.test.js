@@ -23,7 +23,7 @@ const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
 
 /** A phone without a network or a screen, on which `alerts` were armed earlier. */
 async function createPhone(alerts = [createAlert('b1')]) {
-  const device = createFakeDevice({ network: 'offline' });
+  const device = createFakeDevice({ network: 'offline', permissions: { backgroundLocation: 'granted' } });
   const platform = createFakePlatform({ device, storage: createFakeStorage() });
   await armPartnerAlerts(platform, alerts);
 

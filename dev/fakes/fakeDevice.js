@@ -6,6 +6,7 @@ const DEFAULT_STATE = {
   isAppActive: true,
   /** `online`, `offline`, `slow`, `timeout` (no answer), `lostResponse` (the server acts, the answer is lost) or `captivePortal`. */
   network: 'online',
+  isLocationServiceOn: true,
   /** Null means that there is no GPS fix. */
   position: { lat: 48.19872, lng: 16.40011 },
   accuracyMeters: 12,

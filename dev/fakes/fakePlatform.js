@@ -1,3 +1,4 @@
+import { PlatformError } from '../../src/platform/platformError';
 import FakeDateTimePicker from './fakeDateTimePicker';
 import { createFakeImagePicker } from './fakeImagePicker';
 import { FAKE_MAP_COMPONENTS } from './fakeMap';
@@ -13,18 +14,20 @@ const BUILD_CONFIG = {
   privacyUrl: 'https://wegwart.example/datenschutz',
 };
 
-const createCodedError = code =>
-  Object.assign(new Error(`Position request failed with code "${code}"`), { code });
+const MAX_REGION_COUNT = 20;
 
 function createLocation(device) {
   return {
     async getCurrentPosition() {
-      const { permissions, position, accuracyMeters, positionAgeMs } = device.state;
+      const { permissions, isLocationServiceOn, position, accuracyMeters, positionAgeMs } = device.state;
       if (permissions.location !== 'granted') {
-        throw createCodedError('denied');
+        throw new PlatformError('denied', 'The location permission is not granted');
+      }
+      if (!isLocationServiceOn) {
+        throw new PlatformError('unavailable', 'Location is switched off');
       }
       if (!position) {
-        throw createCodedError('timeout');
+        throw new PlatformError('timeout', 'The device has no position');
       }
       return { ...position, accuracyMeters, timestampMs: Date.now() - positionAgeMs };
     },
@@ -83,7 +86,20 @@ function createNotifications(device) {
 
 function createGeofences(device) {
   return {
-    setRegions: async geofenceRegions => device.setState({ geofenceRegions }),
+    async setRegions(geofenceRegions) {
+      if (geofenceRegions.length > MAX_REGION_COUNT) {
+        throw new PlatformError('too_many_regions', `regions has ${geofenceRegions.length} items`);
+      }
+      device.setState({ geofenceRegions });
+      // Like Android, it stores the regions even when the system refuses to monitor them.
+      const { isLocationServiceOn, permissions } = device.state;
+      if (
+        geofenceRegions.length > 0 &&
+        !(isLocationServiceOn && permissions.backgroundLocation === 'granted')
+      ) {
+        throw new PlatformError('unavailable', 'Geofencing needs location at all times');
+      }
+    },
     getPendingEvents: async () => device.state.geofenceEvents,
     async acknowledgeEvents(eventIds) {
       device.setState({

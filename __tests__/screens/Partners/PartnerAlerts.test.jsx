@@ -109,11 +109,10 @@ it('turns alerts off with a hint when the permission is revoked later', async ()
   expect(screen.getByRole('switch', { name: SWITCH_NAME })).not.toBeChecked();
 });
 
-it('says so when the phone refuses the regions', async () => {
-  const { device, platform } = await renderEnabledAlert();
-  jest.spyOn(platform.geofences, 'setRegions').mockRejectedValue({ code: 'unavailable' });
+it('says so when location is switched off', async () => {
+  const { device } = await renderEnabledAlert();
 
-  await returnFromBackground(device);
+  await returnFromBackground(device, { isLocationServiceOn: false });
 
   expect(await screen.findByText(/Your phone cannot remind you right now/)).toBeOnTheScreen();
 });
