@@ -11,18 +11,18 @@ async function createAccountWithAlerts(alertCount) {
 
 captureFlow('partner layer', async ({ page, t, open, capture }) => {
   await open({ path: 'map/partners' });
-  await expect(page.getByText('Erdbergstraße 182')).toBeAttached();
+  await expect(page.getByRole('radio', { name: t('partners.categories.car') })).toBeVisible();
   await capture('partners-layer');
 
-  await page.getByTestId('map').getByLabel('Reifen Huber').first().dispatchEvent('click');
-  await expect(page.getByRole('button', { name: t('common.details') })).toBeVisible();
-  await capture('partners-selection');
-
-  await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('searchbox').fill('huber erdberg');
   await expect(page.getByText(t('partners.list.matchCount', { count: 1 }))).toBeVisible();
   await capture('partners-search');
 
+  await page.getByTestId('map').getByLabel('Reifen Huber').dispatchEvent('click');
+  await expect(page.getByRole('button', { name: t('common.details') })).toBeVisible();
+  await capture('partners-selection');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('searchbox').fill('zeppelin');
   await expect(page.getByText(t('partners.list.noMatch'))).toBeVisible();
   await capture('partners-no-match');

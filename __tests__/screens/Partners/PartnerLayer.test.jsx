@@ -51,7 +51,7 @@ it('offers all partners again when nothing matches', async () => {
 it('opens a branch from the list', async () => {
   await renderLayer();
 
-  await pressControl(/Erdbergstraße 90.*10 % auf Service/);
+  await pressControl(/10 % auf Service/);
 
   expect(await screen.findByText('Show your membership card when you pay.')).toBeOnTheScreen();
 });

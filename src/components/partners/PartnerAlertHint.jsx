@@ -20,7 +20,7 @@ export default function PartnerAlertHint({ hint }) {
     <NoticeBanner
       icon="bell-off"
       text={t(`partners.alerts.hints.${hint}`)}
-      actionLabel={t('common.openSettings')}
+      actionLabel={t('partners.alerts.hintAction')}
       onAction={actionsByHint[hint]}
     />
   );
