@@ -14,3 +14,6 @@ Platform.constants.reactNativeVersion.minor = 86;
 beforeAll(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// The test renderer has no native views, and the bottom sheet needs a handle for its list.
+jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);

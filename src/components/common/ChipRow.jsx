@@ -2,9 +2,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 
 /** A horizontally scrolling row of chips that runs from screen edge to screen edge. */
-export default function ChipRow({ children, style }) {
+export default function ChipRow({ ref, children, style }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -15,6 +15,7 @@ const BUTTON_ROW_HEIGHT = 56;
 /** The detail screen of something on the map: a map with `marker` at `position`, a title and scrolling content. */
 export default function MapDetailLayout({
   position,
+  zoom,
   marker,
   title,
   subtitle,
@@ -32,7 +33,7 @@ export default function MapDetailLayout({
       <ScreenStatusBar />
       <View style={{ height: headerHeight, backgroundColor: colors.background }}>
         {hasMap && (
-          <StillMap position={position} topPadding={insets.top} style={StyleSheet.absoluteFill}>
+          <StillMap position={position} zoom={zoom} topPadding={insets.top} style={StyleSheet.absoluteFill}>
             {marker}
           </StillMap>
         )}
