@@ -30,7 +30,10 @@ export async function renderApp({ path, ...options } = {}) {
 /** Waits for the enabled control with this `name` and presses it. */
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // Returning the handler's promise would hold back every render until a submit has ended.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export async function enterText(label, text) {

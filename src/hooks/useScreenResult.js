@@ -26,6 +26,10 @@ export function useReturnResult() {
   const resultTarget = useRoute().params?.resultTarget;
 
   return value => {
+    // A slow save can answer after the user has already gone back.
+    if (!navigation.isFocused()) {
+      return;
+    }
     if (resultTarget) {
       const screenResult = { requestId: resultTarget.requestId, value };
       navigation.dispatch({ ...CommonActions.setParams({ screenResult }), source: resultTarget.routeKey });
