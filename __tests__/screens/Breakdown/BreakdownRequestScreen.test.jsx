@@ -1,0 +1,163 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { OCTAVIA } from '../../support/accounts';
+import { changeDevice, enterText, pressControl, renderApp, restartApp } from '../../support/renderApp';
+
+const HOUR_MS = 3_600_000;
+
+async function openForm(options) {
+  const environment = await renderApp({ role: 'member', path: 'breakdown', ...options });
+  await screen.findAllByText(/Octavia/);
+  return environment;
+}
+
+async function submitRequest() {
+  await pressControl('Battery', 'radio');
+  await pressControl('Request help');
+}
+
+async function submitWithNetwork(network) {
+  const environment = await openForm();
+  await changeDevice(environment.device, { network });
+  await submitRequest();
+  await screen.findByRole('button', { name: 'Send again' });
+  return environment;
+}
+
+const listSentBodies = api => api.getRequests('POST /breakdown').map(request => request.body);
+
+describe('gates', () => {
+  it('Acceptance check 5: Expired member', async () => {
+    await renderApp({ role: 'expiredMember', path: 'breakdown' });
+
+    expect(await screen.findByRole('button', { name: 'Call to renew' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Request help' })).toBeNull();
+  });
+
+  it('shows a guest sign-in and the emergency numbers', async () => {
+    await renderApp({ path: 'breakdown' });
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Call Emergency, 112' })).toBeOnTheScreen();
+  });
+});
+
+describe('form', () => {
+  it('sends the fix, the only vehicle and the known number', async () => {
+    const { api } = await openForm();
+
+    await submitRequest();
+
+    await screen.findByText('Arrival time pending');
+    expect(listSentBodies(api)).toEqual([
+      {
+        vehicleId: 'vehicle-1',
+        category: 'battery',
+        lat: 48.19872,
+        lng: 16.40011,
+        accuracyMeters: 12,
+        locationDescription: '',
+        phone: '+43 660 0000000',
+        note: '',
+      },
+    ]);
+  });
+
+  it.each([
+    [{ accuracyMeters: 101 }, /position is inaccurate/],
+    [{ positionAgeMs: HOUR_MS }, /position is not recent/],
+  ])('sends a fix with %j only after a confirmation', async (device, expectedNotice) => {
+    const { api } = await openForm({ device });
+    await submitRequest();
+    expect(await screen.findByRole('alert', { name: expectedNotice })).toBeOnTheScreen();
+
+    await pressControl('Position is correct');
+    await pressControl('Request help');
+
+    await screen.findByText('Arrival time pending');
+    expect(listSentBodies(api)).toHaveLength(1);
+  });
+
+  it('sends the road alone when there is no GPS and no map', async () => {
+    const { api } = await openForm({ device: { position: null, hasMap: false } });
+    await enterText('Road, direction, kilometre', 'A2 towards Graz, km 41');
+
+    await submitRequest();
+
+    await screen.findByText('Arrival time pending');
+    expect(listSentBodies(api)[0].locationDescription).toBe('A2 towards Graz, km 41');
+    expect(listSentBodies(api)[0]).not.toHaveProperty('lat');
+  });
+
+  it('offers Help abroad for a pin outside Austria', async () => {
+    await openForm({ device: { position: { lat: 46.0711, lng: 13.2346 } } });
+
+    expect(await screen.findByRole('button', { name: 'Help abroad' })).toBeOnTheScreen();
+  });
+
+  it('asks which of two vehicles has broken down', async () => {
+    const vehicles = { items: [OCTAVIA, { ...OCTAVIA, id: 'vehicle-2', model: 'Fabia' }] };
+    await openForm({ responses: { 'GET /me/vehicles': vehicles } });
+
+    await submitRequest();
+
+    expect(await screen.findByText('Please choose or add a vehicle.')).toBeOnTheScreen();
+  });
+});
+
+describe('unsent request', () => {
+  it('Acceptance check 7: Offline breakdown', async () => {
+    const { storage } = await submitWithNetwork('offline');
+
+    expect(screen.getByRole('button', { name: 'Call Emergency, 112' })).toBeOnTheScreen();
+    expect(screen.getByText('48.19872 N, 16.40011 E')).toBeOnTheScreen();
+    expect(await storage.getItem('wegwart:breakdown')).toContain('battery');
+  });
+
+  it('is sent by a tap only, even after a restart with a signal', async () => {
+    const environment = await submitWithNetwork('offline');
+    const restart = { sliceName: 'breakdown', storedText: 'battery', path: 'help' };
+    await restartApp(environment, { ...restart, device: { network: 'online' } });
+
+    await pressControl(/Breakdown request not sent/);
+    await screen.findByRole('radio', { name: 'Battery', checked: true });
+    expect(listSentBodies(environment.api)).toEqual([]);
+    await pressControl('Request help');
+
+    expect(await screen.findByText('Arrival time pending')).toBeOnTheScreen();
+  });
+
+  it('does not say that help is coming after a timeout', async () => {
+    await submitWithNetwork('timeout');
+
+    expect(screen.getByText('Not confirmed')).toBeOnTheScreen();
+    expect(screen.queryByText(/Arrival|on the way|Sent/)).toBeNull();
+  });
+
+  it('sends a pin that was corrected after a lost response with the same idempotency key', async () => {
+    const { api, device } = await submitWithNetwork('lostResponse');
+    await pressControl('Edit draft');
+    await pressControl(/Change/);
+    const center = { lat: 48.2, lng: 16.41 };
+    await act(async () => fireEvent(screen.getByTestId('map'), 'viewportChange', { center, zoom: 16 }));
+    await pressControl(/Use this|Confirm/);
+    await changeDevice(device, { network: 'online' });
+
+    await pressControl('Request help');
+
+    await screen.findByText('Arrival time pending');
+    const [firstRequest, secondRequest] = api.getRequests('POST /breakdown');
+    expect(secondRequest.headers['idempotency-key']).toBe(firstRequest.headers['idempotency-key']);
+    expect(secondRequest.body).toMatchObject(center);
+  });
+
+  it('offers to send a later edit once the request turns out to have arrived', async () => {
+    const { device } = await submitWithNetwork('lostResponse');
+    await changeDevice(device, { network: 'offline' });
+    await pressControl('Edit draft');
+    await pressControl('Tyre', 'radio');
+
+    await changeDevice(device, { network: 'online' });
+
+    expect(await screen.findByRole('button', { name: 'Send change' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,30 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import useFormatters from '../../hooks/useFormatters';
+import ConfirmDialog from '../common/ConfirmDialog';
+import NoticeBanner from '../common/NoticeBanner';
+
+export default function DraftNotice({ draft, onDiscard }) {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <NoticeBanner
+        icon="file-clock-outline"
+        text={t('breakdown.draft.notice', { time: formatDateTime(draft.savedAtMs) })}
+        actionLabel={t('common.discard.confirm')}
+        onAction={() => setIsAsking(true)}
+      />
+      <ConfirmDialog
+        isVisible={isAsking}
+        title={t('breakdown.draft.discardTitle')}
+        text={t('breakdown.draft.discardText')}
+        confirmLabel={t('breakdown.draft.discard')}
+        isDestructive
+        onConfirm={onDiscard}
+        onDismiss={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { isUnreachable } from '../../api/apiError';
+import { selectIsOnline } from '../../store/slices/deviceSlice';
+import { getErrorText } from '../../utils/errorText';
+import ActionButton from '../common/ActionButton';
+import IconAction from '../common/IconAction';
+import StateMessage from '../common/StateMessage';
+import ClubCallButton from '../help/ClubCallButton';
+import EmergencyNumberList from '../help/EmergencyNumberList';
+import DetailLayout from '../layout/DetailLayout';
+import ReadOutPositionCard from './ReadOutPositionCard';
+
+/** What replaces the form when the server has not confirmed `request`, a result of `useBreakdownRequest`. */
+export default function RequestFailure({ request, memberNumber }) {
+  const { t } = useTranslation();
+  const isOnline = useSelector(selectIsOnline);
+  const { form, failure, submitForm, isSubmitting, dismissFailure } = request;
+  const [pin, description] = useWatch({ control: form.control, name: ['pin', 'locationDescription'] });
+  const unreachableText = t(isOnline ? 'breakdown.failure.noAnswer' : 'breakdown.failure.offline');
+  const causeText = isUnreachable(failure) ? unreachableText : getErrorText(t, failure, 'breakdown');
+  return (
+    <DetailLayout
+      title={t('breakdown.title')}
+      headerAction={<IconAction icon="pencil" label={t('breakdown.failure.edit')} onPress={dismissFailure} />}
+      footer={
+        <ActionButton
+          variant="tonal"
+          icon="refresh"
+          label={t(isSubmitting ? 'breakdown.form.sending' : 'breakdown.failure.retry')}
+          isBusy={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <StateMessage
+        icon="cloud-off-outline"
+        tone="error"
+        title={t(
+          failure.code === 'timeout' ? 'breakdown.failure.unconfirmedTitle' : 'breakdown.failure.title',
+        )}
+        text={`${causeText} ${t('breakdown.failure.advice')}`}
+        isPlain
+      />
+      <ClubCallButton />
+      <ReadOutPositionCard position={pin} description={description} memberNumber={memberNumber} />
+      <EmergencyNumberList />
+    </DetailLayout>
+  );
+}
