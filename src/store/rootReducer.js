@@ -3,6 +3,7 @@ import { persistReducer } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
 import abroadSlice from './slices/abroadSlice';
 import breakdownSlice from './slices/breakdownSlice';
+import casesSlice from './slices/casesSlice';
 import deviceSlice from './slices/deviceSlice';
 import favouritesSlice from './slices/favouritesSlice';
 import locationSlice from './slices/locationSlice';
@@ -41,6 +42,7 @@ export function createRootReducer(storage) {
     snackbar: snackbarSlice.reducer,
     abroad: persistSlice(abroadSlice),
     breakdown: persistSlice(breakdownSlice),
+    cases: persistSlice(casesSlice),
     favourites: persistSlice(favouritesSlice),
     location: persistSlice(locationSlice, { whitelist: ['lastKnownPosition'] }),
     onboarding: persistSlice(onboardingSlice),

@@ -139,7 +139,7 @@ describe('unsent request', () => {
     await pressControl(/Change/);
     const center = { lat: 48.2, lng: 16.41 };
     await act(async () => fireEvent(screen.getByTestId('map'), 'viewportChange', { center, zoom: 16 }));
-    await pressControl(/Use this|Confirm/);
+    await pressControl('Use this position');
     await changeDevice(device, { network: 'online' });
 
     await pressControl('Request help');
