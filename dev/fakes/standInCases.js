@@ -1,8 +1,10 @@
 const VEHICLE = { plate: 'W 48213 K', make: 'Škoda', model: 'Octavia', fuelType: 'diesel', year: 2019 };
 const ENDED_STATES = ['closed', 'cancelled'];
 
+const getCurrentInstant = () => new Date(Date.now()).toISOString();
+
 function buildCase(caseNumber, fields) {
-  const createdAt = fields.createdAt ?? new Date().toISOString();
+  const createdAt = fields.createdAt ?? getCurrentInstant();
   return {
     id: `case-${caseNumber}`,
     reference: `P-4K7Q${caseNumber}`,
@@ -43,7 +45,7 @@ export function registerCaseRoutes(app) {
 
   function updateCase(caseId, changes) {
     const previousCase = cases.get(caseId);
-    const updatedAt = new Date().toISOString();
+    const updatedAt = getCurrentInstant();
     const newSteps = changes.state ? [{ state: changes.state, reachedAt: updatedAt }] : [];
     cases.set(caseId, {
       ...previousCase,

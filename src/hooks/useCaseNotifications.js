@@ -18,7 +18,7 @@ export default function useCaseNotifications(caseType) {
   const { t } = useTranslation();
   const { notifications } = usePlatform();
   const rootNavigation = useNavigation();
-  const { getStateText, getArrivalText } = useCaseTexts();
+  const { getStateText, getArrivalText, getReferenceText } = useCaseTexts();
   const isAppActive = useSelector(selectIsAppActive);
   const { areNotificationsEnabled } = useSelector(selectSettings);
   const cases = useSelector(state => selectCases(state, caseType));
@@ -32,7 +32,7 @@ export default function useCaseNotifications(caseType) {
     }
     const stateContent = {
       title: getStateText(caseType, assistanceCase),
-      body: getArrivalText(assistanceCase) ?? t('breakdown.reference', assistanceCase),
+      body: getArrivalText(assistanceCase) ?? getReferenceText(assistanceCase),
     };
     notifications.show({
       id: `case-${id}`,

@@ -30,6 +30,7 @@ export default function useCaseTexts() {
     getLocationText,
     getProblemText: ({ category, vehicle }) =>
       joinDetails(t(`breakdown.categories.${category}`), getVehicleName(vehicle).trim() || vehicle.plate),
+    getReferenceText: ({ reference }) => t('breakdown.reference', { reference }),
     getStateText: (caseType, { state }) => t(`breakdown.states.${caseType}.${state}`),
   };
 }

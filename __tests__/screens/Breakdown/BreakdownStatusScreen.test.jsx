@@ -10,19 +10,17 @@ import {
 } from '../../support/renderApp';
 import { createTestEnvironment } from '../../support/testEnvironment';
 
-const NOW = new Date('2027-01-12T08:41:00Z');
+const NOW_MS = Date.parse('2027-01-12T08:41:00Z');
 const DISPATCH = {
   state: 'dispatched',
   etaAt: '2027-01-12T08:59:00Z',
   patrolPosition: { lat: 48.21, lng: 16.39 },
 };
 
-beforeEach(() =>
-  jest.useFakeTimers({ now: NOW, advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] }),
-);
-afterEach(() => jest.useRealTimers());
+beforeEach(() => jest.spyOn(Date, 'now').mockReturnValue(NOW_MS));
+afterEach(() => jest.restoreAllMocks());
 
-/** Resolves once the app has registered for push and has read the case, so that no response is still on its way. */
+/** Resolves once the app has registered for push and has read the case. */
 async function waitForLiveUpdates({ api, device }) {
   await waitFor(() => expect(device.state.isPushRegistered).toBe(true));
   await waitFor(() => expect(api.getRequests('GET /breakdown/case-1')).not.toEqual([]));
@@ -61,10 +59,15 @@ describe('live status', () => {
   });
 
   it('Acceptance check 6: Breakdown status, by polling alone', async () => {
+    // Fake timers would also run out the timeouts of the real HTTP requests, so the test fires this one timer.
+    const { mock } = jest.spyOn(global, 'setTimeout');
+    const findPollTimer = () => mock.calls.findLast(([, delayMs]) => delayMs === 30_000);
     const { api } = await submitRequest();
+    await waitFor(() => expect(findPollTimer()).toBeDefined());
     api.cases.updateCase('case-1', DISPATCH);
 
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    const [pollCase] = findPollTimer();
+    await act(async () => pollCase());
 
     expect(await screen.findByText('Arrival about 09:59')).toBeOnTheScreen();
   });

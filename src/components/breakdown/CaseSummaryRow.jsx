@@ -10,12 +10,12 @@ import ListRow from '../common/ListRow';
 export default function CaseSummaryRow({ breakdownCase }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getProblemText, getLocationText } = useCaseTexts();
+  const { getProblemText, getLocationText, getReferenceText } = useCaseTexts();
   return (
     <ListRow
       icon={CATEGORY_ICONS[breakdownCase.category]}
       title={getProblemText(breakdownCase)}
-      subtitle={joinDetails(getLocationText(breakdownCase), t('breakdown.reference', breakdownCase))}
+      subtitle={joinDetails(getLocationText(breakdownCase), getReferenceText(breakdownCase))}
       action={
         isAwaitingPatrol(breakdownCase) && (
           <IconAction
