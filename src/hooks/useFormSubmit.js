@@ -28,6 +28,7 @@ export default function useFormSubmit(form, sendValues, area) {
   async function sendValidValues(values) {
     try {
       await sendValues(values);
+      setError(null);
       haptics.confirm();
     } catch (apiError) {
       if (apiError instanceof Error) {
@@ -43,7 +44,6 @@ export default function useFormSubmit(form, sendValues, area) {
       return;
     }
     isSendingRef.current = true;
-    setError(null);
     try {
       await form.handleSubmit(sendValidValues, () => haptics.warn())();
     } finally {
@@ -53,6 +53,7 @@ export default function useFormSubmit(form, sendValues, area) {
 
   return {
     submitForm,
+    dismissError: () => setError(null),
     isSubmitting: form.formState.isSubmitting,
     error,
     errorText: error && getErrorText(t, error, area),

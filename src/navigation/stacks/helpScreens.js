@@ -1,3 +1,6 @@
+import AbroadCaseScreen from '../../screens/Help/AbroadCaseScreen';
+import CountryListScreen from '../../screens/Help/CountryListScreen';
+import HelpAbroadScreen from '../../screens/Help/HelpAbroadScreen';
 import DictionaryScreen from '../../screens/Help/DictionaryScreen';
 import MyPositionScreen from '../../screens/Help/MyPositionScreen';
 import PhoneNumbersScreen from '../../screens/Help/PhoneNumbersScreen';
@@ -5,6 +8,9 @@ import PhraseScreen from '../../screens/Help/PhraseScreen';
 import SafetyStepsScreen from '../../screens/Help/SafetyStepsScreen';
 
 export const HELP_SCREENS = [
+  { name: 'HelpAbroad', getComponent: () => HelpAbroadScreen, path: 'abroad' },
+  { name: 'AbroadCase', getComponent: () => AbroadCaseScreen, path: 'abroad/:caseId' },
+  { name: 'CountryList', getComponent: () => CountryListScreen },
   { name: 'SafetySteps', getComponent: () => SafetyStepsScreen, path: 'safety' },
   { name: 'PhoneNumbers', getComponent: () => PhoneNumbersScreen, path: 'phone-numbers' },
   { name: 'Dictionary', getComponent: () => DictionaryScreen, path: 'dictionary' },

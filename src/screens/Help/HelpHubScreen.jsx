@@ -13,6 +13,7 @@ import useCountryName from '../../hooks/useCountryName';
 import useCurrentCountry from '../../hooks/useCurrentCountry';
 import useCurrentPosition from '../../hooks/useCurrentPosition';
 import useProfile from '../../hooks/useProfile';
+import { hasActiveTravelCover } from '../../utils/abroadRequest';
 import { joinDetails } from '../../utils/text';
 
 export default function HelpHubScreen({ navigation }) {
@@ -22,7 +23,7 @@ export default function HelpHubScreen({ navigation }) {
   useCurrentPosition();
   const countryCode = useCurrentCountry() ?? HOME_COUNTRY_CODE;
   const isAbroad = countryCode !== HOME_COUNTRY_CODE;
-  const isCovered = profile?.membership.status === 'active' && profile.membership.hasTravelCover;
+  const isCovered = hasActiveTravelCover(profile);
 
   const createEntry = (screenName, icon, textKey) => ({
     icon,
