@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../config/constants';
+import { MINUTE_MS, PRICED_FUEL_TYPES } from '../config/constants';
 
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
@@ -24,3 +24,8 @@ export const isSoldByWeight = fuelType => fuelType === 'cng';
 /** The translation key of "€/l" or "€/kg". */
 export const getPriceUnitKey = fuelType =>
   isSoldByWeight(fuelType) ? 'fuel.units.kilogram' : 'fuel.units.litre';
+
+/** `preferredFuel` if stations have prices for it, which they do not for an electric car; otherwise Diesel. */
+export function getPricedFuelType(preferredFuel) {
+  return PRICED_FUEL_TYPES.includes(preferredFuel) ? preferredFuel : 'diesel';
+}

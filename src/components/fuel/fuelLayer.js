@@ -1,10 +1,12 @@
-const renderNothing = () => null;
+import FuelMarkers from './FuelMarkers';
+import FuelSheet from './FuelSheet';
+import FuelTypeChips from './FuelTypeChips';
 
 export const FUEL_LAYER = {
   id: 'fuel',
   icon: 'gas-station',
-  initialFilters: {},
-  Filters: renderNothing,
-  Markers: renderNothing,
-  Sheet: renderNothing,
+  initialFilters: { fuelType: null, isRankingOn: false },
+  Filters: FuelTypeChips,
+  Markers: FuelMarkers,
+  Sheet: FuelSheet,
 };
