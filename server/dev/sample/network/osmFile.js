@@ -11,10 +11,10 @@ const MIN_CITY_POPULATION = 90_000;
 const MIN_TOWN_POPULATION = 8000;
 
 function getRoadTags({ highway, name, roadRef, town }) {
-  const speedLimits = { motorway: '130', residential: '30' };
+  const speedLimits = { motorway: '110', residential: '30' };
   return {
     highway,
-    maxspeed: speedLimits[highway] ?? (town ? '50' : '80'),
+    maxspeed: speedLimits[highway] ?? (town ? '40' : '70'),
     // One way stands for both carriageways.
     ...(highway === 'motorway' && { oneway: 'no' }),
     ...(name && { name }),

@@ -8,7 +8,8 @@ const NEIGHBOURHOOD_RADIUS_METERS = 620;
 const GOLDEN_ANGLE_DEGREES = 137.508;
 const VERTEX_STEP_METERS = 90;
 const MAIN_ROAD_CLEARANCE_METERS = 55;
-const MIN_CROSSING_ANGLE_DEGREES = 28;
+const MIN_CROSSING_ANGLE_DEGREES = 16;
+const MAX_BRIDGE_METERS = 100;
 const MIN_STREET_LENGTH_METERS = 70;
 
 function createBuiltUpTest(town, random) {
@@ -111,9 +112,10 @@ function createTownStreets(town, findMainRoadVertices) {
       createStreets(line, 'residential', point => containsPoint(point) && !isInRiver(point)),
     );
   });
-  // Borders bridge the narrow rivers; only main roads cross the Danube.
+  // Borders bridge the narrow rivers, but do not run along them; only main roads cross the Danube.
+  const getMaxBridgeMeters = line => (line.filter(point => isInRiver(point)).length > 2 ? 0 : MAX_BRIDGE_METERS);
   const borderStreets = listBorders(neighbourhoods).flatMap(line =>
-    createStreets(line, 'tertiary', point => !isInRiver(point, { minWidthMeters: 100 })),
+    createStreets(line, 'tertiary', point => !isInRiver(point, { minWidthMeters: getMaxBridgeMeters(line) })),
   );
   return [...gridStreets, ...borderStreets];
 }
