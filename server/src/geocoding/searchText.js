@@ -11,7 +11,8 @@ const SHORT_FORMS = new Map([...ABBREVIATIONS].reverse().map(([short, long]) => 
 const STREET_SUFFIX = /^(.{2,})(strasse|gasse|weg|platz|allee|ring|kai|zeile|gurtel|lande|brucke)$/;
 // A number of up to three digits with an optional letter; a staircase and door ("/2/14") or range end is dropped.
 const HOUSE_NUMBER =
-  /(?<=^|[\s,.]|\p{L}{3})(\d{1,3})(?: ?([a-z]))?(?: ?[/-] ?(?:top |tür |stiege )?\w*)*(?=$|[\s,])/iu;
+  /(?<=^|[\s,.]|\p{L}{3})(\d{1,3})(?: ?([a-z]))?(?: ?[/-](?:[\d /-]|top|tür|stiege)*)?(?=$|[\s,])/giu;
+const POSTAL_DETAILS = /\b(A-)?\d{4}\b|(österreich|austria)\s*$/giu;
 
 /** Lower-case words in which "ö", "oe" and "o" are equal, as are "ß" and "ss". */
 export function splitWords(text) {
@@ -47,12 +48,16 @@ export function listSearchTerms(name) {
 
 export const getHouseNumberKey = houseNumber => houseNumber.toLowerCase().replaceAll(' ', '');
 
-/** Splits "Hauptstraße 5a/2, Wien" into the house number "5a" and the remaining text. Null without both. */
+/** Splits "Hauptstraße 5a/2, Wien" into its last house number, "5a", and the remaining text. Null without both. */
 export function extractHouseNumber(query) {
-  const match = HOUSE_NUMBER.exec(query);
-  const text = query.replace(HOUSE_NUMBER, ' ');
-  if (!match || splitWords(text).length === 0) {
+  const match = [...query.matchAll(HOUSE_NUMBER)].at(-1);
+  if (!match) {
     return null;
   }
-  return { text, numberKey: getHouseNumberKey(match[1] + (match[2] ?? '')) };
+  const text = `${query.slice(0, match.index)} ${query.slice(match.index + match[0].length)}`;
+  const numberKey = getHouseNumberKey(match[1] + (match[2] ?? ''));
+  return splitWords(text).length > 0 ? { text, numberKey } : null;
 }
+
+/** Drops the postcode and the country of a pasted address. */
+export const removePostalDetails = query => query.replaceAll(POSTAL_DETAILS, ' ');

@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import { OperatorError } from '../errors.js';
 import { AddressIndexBuilder } from '../geocoding/addressIndexBuilder.js';
 import { isIndexed } from '../geocoding/osmTags.js';
 import { buildStreetGraph } from '../routing/streets/graphBuilder.js';
@@ -13,6 +12,7 @@ import { chargerHandler } from './osm/chargers.js';
 import { fuelStationHandler } from './osm/fuelStations.js';
 import { garageHandler } from './osm/garages.js';
 import { readOsmObjects } from './osm/objectReader.js';
+import { checkRemovalShare } from './records/index.js';
 
 /**
  * A handler is `{ matchesTags(tags), prepareImport(context, objects, options) }`, with objects as
@@ -20,7 +20,6 @@ import { readOsmObjects } from './osm/objectReader.js';
  * returns `{ counts, notices }`.
  */
 const HANDLERS = [fuelStationHandler, chargerHandler, garageHandler];
-const MAX_REMOVED_SHARE = 0.2;
 
 async function readFile({ filePath, directory, onProgress }) {
   const objectLists = HANDLERS.map(() => []);
@@ -47,17 +46,18 @@ async function readFile({ filePath, directory, onProgress }) {
 }
 
 function checkRemovals(previousManifest, counts, { source, allowRemovals }) {
-  if (allowRemovals || previousManifest?.source !== source) {
+  if (previousManifest?.source !== source) {
     return;
   }
   for (const label of ['roads', 'addresses']) {
-    const previousCount = previousManifest.counts[label];
-    if (counts[label] < previousCount * (1 - MAX_REMOVED_SHARE)) {
-      throw new OperatorError(
-        `The file has ${counts[label]} ${label}, and source "${source}" had ${previousCount}. ` +
-          'Pass --allow-removals to remove over a fifth.',
-      );
-    }
+    const existingCount = previousManifest.counts[label];
+    checkRemovalShare({
+      removedCount: existingCount - counts[label],
+      existingCount,
+      source,
+      allowRemovals,
+      label,
+    });
   }
 }
 

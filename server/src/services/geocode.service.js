@@ -2,7 +2,7 @@ import { UnavailableError } from '../errors.js';
 import { getAddressIndex } from '../geocoding/addressIndex.js';
 import { findLocality } from '../geocoding/locality.js';
 import { findNearestFeature } from '../geocoding/reverseLookup.js';
-import { extractHouseNumber, splitWords } from '../geocoding/searchText.js';
+import { extractHouseNumber, removePostalDetails, splitWords } from '../geocoding/searchText.js';
 import { getStopIndex } from '../geocoding/stopIndex.js';
 import { listMatchingHouses, listMatchingLocations } from '../repositories/locationSearch.repository.js';
 import { getDistanceMeters } from '../utils/geometry.js';
@@ -21,12 +21,19 @@ function listCandidates({ addressIndex, stopIndex, query, position }) {
   const indexes = [addressIndex, stopIndex].filter(Boolean);
   const listLocations = text => indexes.flatMap(index => listMatchingLocations(index, { text, position }));
   const address = addressIndex && extractHouseNumber(query);
-  if (!address) {
-    return listLocations(query);
+  const houses = address ? listMatchingHouses(addressIndex, { ...address, position }) : [];
+  // A number may also be part of a name, as in "Straße des 8. Mai".
+  const candidates = [...houses, ...listLocations(query)];
+  if (candidates.length > 0) {
+    return candidates;
   }
-  // The number may also be part of a name, as in "8.-Mai-Straße".
-  const candidates = [...listMatchingHouses(addressIndex, { ...address, position }), ...listLocations(query)];
-  return candidates.length > 0 ? candidates : listLocations(address.text);
+
+  // The map data may lack the postcode or the house; the street is still worth offering.
+  const shorterQuery = removePostalDetails(query);
+  if (shorterQuery !== query && splitWords(shorterQuery).length > 0) {
+    return listCandidates({ addressIndex, stopIndex, query: shorterQuery, position });
+  }
+  return address ? listLocations(address.text) : [];
 }
 
 const isDuplicate = (first, second) =>

@@ -1,10 +1,12 @@
 const splitList = text => text.trim().split(/\s+/);
 
-const NATURE_STEMS = splitList(`Kirchen Linden Mühl Brunnen Kloster Rosen Birken Ahorn Buchen Eichen Tannen Weiden
+const NATURE_STEMS =
+  splitList(`Kirchen Linden Mühl Brunnen Kloster Rosen Birken Ahorn Buchen Eichen Tannen Weiden
   Erlen Kastanien Flieder Nelken Tulpen Veilchen Lerchen Amsel Finken Schwalben Falken Adler Hirschen Fischer Sonnen
   Stern Quellen Teich Wald Wein Keller Burg Schloss Kapellen Ziegel Stein Eschen Föhren Hasel Nuss Kirschen Apfel
   Holler Lilien Mohn Klee Biber Fuchs Hasen Reiher Tauben Meisen Silber Kreuz Marien Turm Jäger Winzer`);
-const OTHER_STEMS = splitList(`Schul Garten Berg Feld Wiesen Markt Gerber Färber Weber Schmied Binder Hafner Seiler
+const OTHER_STEMS =
+  splitList(`Schul Garten Berg Feld Wiesen Markt Gerber Färber Weber Schmied Binder Hafner Seiler
   Bäcker Mozart Haydn Schubert Bruckner Mahler Lanner Goethe Schiller Nestroy Raimund Stifter Grillparzer Klimt Kepler
   Doppler Ressel Bach Anger Post Zoll Salz`);
 const INFIXES = splitList('hof feld berg garten bach grund park tal wiesen acker');

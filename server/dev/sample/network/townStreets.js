@@ -113,7 +113,8 @@ function createTownStreets(town, findMainRoadVertices) {
     );
   });
   // Borders bridge the narrow rivers, but do not run along them; only main roads cross the Danube.
-  const getMaxBridgeMeters = line => (line.filter(point => isInRiver(point)).length > 2 ? 0 : MAX_BRIDGE_METERS);
+  const getMaxBridgeMeters = line =>
+    line.filter(point => isInRiver(point)).length > 2 ? 0 : MAX_BRIDGE_METERS;
   const borderStreets = listBorders(neighbourhoods).flatMap(line =>
     createStreets(line, 'tertiary', point => !isInRiver(point, { minWidthMeters: getMaxBridgeMeters(line) })),
   );

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 import { inflateSync } from 'node:zlib';
 import { OSMTransform, parse } from 'osm-pbf-parser-node';
 import { OperatorError } from '../../errors.js';
@@ -62,14 +62,14 @@ export async function readPbfBlocks(filePath, { phase, withTags, firstBlockIndex
   const fileStream = fs.createReadStream(filePath, { highWaterMark: READ_CHUNK_BYTES });
   let blockIndex = 0;
 
-  await pipeline(fileStream, new BlockSplitter({ writeRaw: true }), async blocks => {
-    for await (const block of blocks) {
-      // The file header arrives as an array; data blocks arrive as compressed bytes.
-      if (!Array.isArray(block) && blockIndex >= firstBlockIndex) {
-        onBlock(decodeBlock(block, withTags), blockIndex);
-      }
-      blockIndex += 1;
-      onProgress({ phase, completed: fileStream.bytesRead, total });
+  // A stream error reaches the loop. The promise form of `pipeline` would replace the loop's own errors by an abort.
+  const blocks = pipeline(fileStream, new BlockSplitter({ writeRaw: true }), () => {});
+  for await (const block of blocks) {
+    // The file header arrives as an array; data blocks arrive as compressed bytes.
+    if (!Array.isArray(block) && blockIndex >= firstBlockIndex) {
+      onBlock(decodeBlock(block, withTags), blockIndex);
     }
-  });
+    blockIndex += 1;
+    onProgress({ phase, completed: fileStream.bytesRead, total });
+  }
 }
