@@ -42,7 +42,7 @@ describe('vehicles', () => {
   it('lists a saved vehicle even if the list cannot be loaded again', async () => {
     const { api } = await renderApp({ role: 'member', path: 'vehicles' });
     api.setResponse('PATCH /me/vehicles/vehicle-1', { ...OCTAVIA, model: 'Superb' });
-    await pressControl(/^Škoda Octavia Diesel/);
+    await pressControl(/^Škoda Octavia/);
     api.setResponse('GET /me/vehicles', { code: 'storage_unavailable', message: 'busy' }, 503);
     await enterText('Model', 'Superb');
 

@@ -10,7 +10,7 @@ import PickerBox from '../form/PickerBox';
 const EARLIEST_BIRTH_DATE = convertToInstant('1900-01-01');
 
 /** The value is YYYY-MM-DD, or null. */
-export default function BirthDateField({ control, name, hint }) {
+export default function BirthDateField({ control, name }) {
   const { t } = useTranslation();
   const { DateTimePicker } = usePlatform();
   const { formatDate } = useFormatters();
@@ -34,7 +34,6 @@ export default function BirthDateField({ control, name, hint }) {
         valueText={field.value && formatDate(field.value)}
         placeholder={t('account.family.chooseDate')}
         error={fieldState.error}
-        hint={hint}
         onPress={openPicker}
       />
       {openedAt && (

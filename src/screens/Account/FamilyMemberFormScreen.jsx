@@ -8,14 +8,16 @@ import DiscardGuard from '../../components/form/DiscardGuard';
 import TextField from '../../components/form/TextField';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useFormSubmit from '../../hooks/useFormSubmit';
+import { useReturnResult } from '../../hooks/useScreenResult';
 import useSnackbar from '../../hooks/useSnackbar';
 import { familyMemberApi } from '../../services/familyMemberApi';
 import { familyMemberSchema } from '../../utils/accountSchemas';
 
 /** Params: `familyMember` to edit one. */
-export default function FamilyMemberFormScreen({ navigation, route }) {
+export default function FamilyMemberFormScreen({ route }) {
   const { t } = useTranslation();
   const { id, firstName = '', birthDate = null, coveredUntil } = route.params?.familyMember ?? {};
+  const closeForm = useReturnResult();
   const showSnackbar = useSnackbar();
   const [saveFamilyMember] = familyMemberApi.useSaveFamilyMemberMutation();
   const form = useForm({
@@ -27,7 +29,7 @@ export default function FamilyMemberFormScreen({ navigation, route }) {
   async function sendFamilyMember(values) {
     await saveFamilyMember({ ...values, id }).unwrap();
     showSnackbar(t('account.saved'));
-    navigation.goBack();
+    closeForm();
   }
 
   const submission = useFormSubmit(form, sendFamilyMember, 'account');

@@ -24,12 +24,13 @@ export default function FavouritesScreen({ navigation }) {
   function renderFavourite(favourite) {
     const { targetType, targetId, name, summary } = favourite;
     const typeName = t(`account.favourites.types.${targetType}`);
+    const isGone = query.isCurrent && !summary && targetType !== 'route';
     return (
       <ListRow
         key={`${targetType}:${targetId}`}
         icon={TARGET_ICONS[targetType]}
         title={name ?? typeName}
-        subtitle={summary?.address ?? (name && typeName)}
+        subtitle={isGone ? t('account.favourites.gone') : (summary?.address ?? (name && typeName))}
         onPress={() => openFavourite(favourite)}
         action={<FavouriteStar targetType={targetType} targetId={targetId} name={name} />}
       />

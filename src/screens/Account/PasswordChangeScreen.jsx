@@ -6,12 +6,14 @@ import SubmitButton from '../../components/account/SubmitButton';
 import ThemedText from '../../components/common/ThemedText';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useFormSubmit from '../../hooks/useFormSubmit';
+import { useReturnResult } from '../../hooks/useScreenResult';
 import useSnackbar from '../../hooks/useSnackbar';
 import { accountApi } from '../../services/accountApi';
 import { passwordChangeSchema } from '../../utils/accountSchemas';
 
-export default function PasswordChangeScreen({ navigation }) {
+export default function PasswordChangeScreen() {
   const { t } = useTranslation();
+  const closeForm = useReturnResult();
   const showSnackbar = useSnackbar();
   const [changePassword] = accountApi.useChangePasswordMutation();
   const form = useForm({
@@ -22,7 +24,7 @@ export default function PasswordChangeScreen({ navigation }) {
   async function sendPasswords(values) {
     await changePassword(values).unwrap();
     showSnackbar(t('account.passwordChange.done'));
-    navigation.goBack();
+    closeForm();
   }
 
   const submission = useFormSubmit(form, sendPasswords, 'account');

@@ -6,14 +6,16 @@ import DiscardGuard from '../../components/form/DiscardGuard';
 import TextField from '../../components/form/TextField';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useFormSubmit from '../../hooks/useFormSubmit';
+import { useReturnResult } from '../../hooks/useScreenResult';
 import useSnackbar from '../../hooks/useSnackbar';
 import { accountApi } from '../../services/accountApi';
 import { profileSchema } from '../../utils/accountSchemas';
 
 /** Params: the current `displayName` and `phone`. */
-export default function ProfileFormScreen({ navigation, route }) {
+export default function ProfileFormScreen({ route }) {
   const { t } = useTranslation();
   const { displayName, phone } = route.params;
+  const closeForm = useReturnResult();
   const showSnackbar = useSnackbar();
   const [updateProfile] = accountApi.useUpdateProfileMutation();
   const form = useForm({ resolver: yupResolver(profileSchema), defaultValues: { displayName, phone } });
@@ -21,7 +23,7 @@ export default function ProfileFormScreen({ navigation, route }) {
   async function sendProfile(values) {
     await updateProfile(values).unwrap();
     showSnackbar(t('account.saved'));
-    navigation.goBack();
+    closeForm();
   }
 
   const submission = useFormSubmit(form, sendProfile, 'account');
