@@ -29,11 +29,9 @@ export default function ProductCard({ product }) {
   ];
   return (
     <SurfaceCard style={styles.card}>
-      <ListRow
-        icon={ICONS_BY_TYPE.get(type) ?? 'shield-check'}
-        title={name}
-        trailing={<ValidityTag state={state} />}
-      />
+      <ListRow icon={ICONS_BY_TYPE.get(type) ?? 'shield-check'} title={name}>
+        <ValidityTag state={state} style={styles.tag} />
+      </ListRow>
       <ThemedText variant="label">
         {t('account.products.valid', { period: period.filter(Boolean).join(' ') })}
       </ThemedText>
@@ -44,4 +42,5 @@ export default function ProductCard({ product }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, gap: SPACING.xs },
+  tag: { alignSelf: 'flex-start', marginTop: 2 },
 });

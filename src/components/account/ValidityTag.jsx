@@ -9,7 +9,7 @@ const STATE_TONES = {
   none: 'neutral',
 };
 
-export default function ValidityTag({ state }) {
+export default function ValidityTag({ state, style }) {
   const { t } = useTranslation();
-  return <StatusTag tone={STATE_TONES[state]} label={t(`account.validity.${state}`)} />;
+  return <StatusTag tone={STATE_TONES[state]} label={t(`account.validity.${state}`)} style={style} />;
 }

@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import AccountQueryView from '../../components/account/AccountQueryView';
 import DeleteAction from '../../components/account/DeleteAction';
+import EditableListLayout from '../../components/account/EditableListLayout';
 import MemberServiceCard from '../../components/account/MemberServiceCard';
-import ActionButton from '../../components/common/ActionButton';
 import ListRow from '../../components/common/ListRow';
-import RowGroup from '../../components/common/RowGroup';
-import StateMessage from '../../components/common/StateMessage';
 import StatusTag from '../../components/common/StatusTag';
-import DetailLayout from '../../components/layout/DetailLayout';
 import { SPACING } from '../../config/theme';
 import useAccountQuery from '../../hooks/useAccountQuery';
 import useFormatters from '../../hooks/useFormatters';
@@ -22,7 +18,6 @@ export default function FamilyScreen({ navigation }) {
   const today = useToday();
   const query = useAccountQuery(familyMemberApi.endpoints.listFamilyMembers);
   const openForm = familyMember => navigation.navigate('FamilyMemberForm', { familyMember });
-  const addLabel = t('account.family.add');
 
   function renderCoverTag(familyMember) {
     if (!familyMember.coveredUntil) {
@@ -60,37 +55,20 @@ export default function FamilyScreen({ navigation }) {
   }
 
   return (
-    <DetailLayout
+    <EditableListLayout
       title={t('account.family.title')}
-      onRefresh={query.refetch}
-      footer={
-        query.data?.items.length > 0 && (
-          <ActionButton icon="plus" label={addLabel} onPress={() => openForm()} />
-        )
-      }
+      query={query}
+      renderItem={renderFamilyMember}
+      emptyState={{
+        icon: 'account-group',
+        title: t('account.family.emptyTitle'),
+        text: t('account.family.emptyText'),
+      }}
+      addLabel={t('account.family.add')}
+      onAdd={() => openForm()}
     >
-      <AccountQueryView query={query}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <>
-              <RowGroup>{items.map(renderFamilyMember)}</RowGroup>
-              <MemberServiceCard
-                title={t('account.family.serviceTitle')}
-                text={t('account.family.serviceText')}
-              />
-            </>
-          ) : (
-            <StateMessage
-              icon="account-group"
-              title={t('account.family.emptyTitle')}
-              text={t('account.family.emptyText')}
-              actionLabel={addLabel}
-              onAction={() => openForm()}
-            />
-          )
-        }
-      </AccountQueryView>
-    </DetailLayout>
+      <MemberServiceCard title={t('account.family.serviceTitle')} text={t('account.family.serviceText')} />
+    </EditableListLayout>
   );
 }
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import FeedbackRow from '../../components/account/FeedbackRow';
 import MembershipCard from '../../components/account/MembershipCard';
 import MembershipRows from '../../components/account/MembershipRows';
+import PriceReportsRow from '../../components/account/PriceReportsRow';
 import ScreenLinkRow from '../../components/account/ScreenLinkRow';
 import SignOutButton from '../../components/account/SignOutButton';
 import WelcomeCard from '../../components/account/WelcomeCard';
@@ -47,11 +48,7 @@ export default function MeScreen({ navigation }) {
       )}
       <RowGroup>
         {profile?.isReporter ? (
-          <ScreenLinkRow
-            screenName="PriceReports"
-            icon="gas-station"
-            title={t('account.links.priceReports')}
-          />
+          <PriceReportsRow />
         ) : (
           <ScreenLinkRow
             screenName="ReporterRegistration"

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import NameField from '../../components/account/NameField';
 import SubmitButton from '../../components/account/SubmitButton';
 import DiscardGuard from '../../components/form/DiscardGuard';
 import TextField from '../../components/form/TextField';
@@ -33,16 +34,7 @@ export default function ProfileFormScreen({ route }) {
       title={t('account.details.edit')}
       footer={<SubmitButton submission={submission} label={t('common.save')} />}
     >
-      <TextField
-        control={form.control}
-        name="displayName"
-        label={t('account.name')}
-        autoComplete="name"
-        autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('phone')}
-      />
+      <NameField form={form} nextFieldName="phone" />
       <TextField
         control={form.control}
         name="phone"

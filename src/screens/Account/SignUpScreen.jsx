@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import CodeEntry from '../../components/account/CodeEntry';
 import CodeRequestStep from '../../components/account/CodeRequestStep';
+import NameField from '../../components/account/NameField';
 import PasswordField from '../../components/account/PasswordField';
 import SubmitButton from '../../components/account/SubmitButton';
 import DiscardGuard from '../../components/form/DiscardGuard';
-import TextField from '../../components/form/TextField';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useEmailCode from '../../hooks/useEmailCode';
 import useFormSubmit from '../../hooks/useFormSubmit';
@@ -38,16 +38,7 @@ export default function SignUpScreen() {
   return (
     <DetailLayout title={title} footer={<SubmitButton submission={submission} label={title} />}>
       <CodeEntry control={form.control} flow={flow}>
-        <TextField
-          control={form.control}
-          name="displayName"
-          label={t('account.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('password')}
-        />
+        <NameField form={form} nextFieldName="password" />
         <PasswordField control={form.control} name="password" isNew onSubmitEditing={submission.submitForm} />
       </CodeEntry>
       <DiscardGuard control={form.control} />

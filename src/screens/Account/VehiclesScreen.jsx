@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import AccountQueryView from '../../components/account/AccountQueryView';
 import DeleteAction from '../../components/account/DeleteAction';
-import ActionButton from '../../components/common/ActionButton';
+import EditableListLayout from '../../components/account/EditableListLayout';
 import ListRow from '../../components/common/ListRow';
-import RowGroup from '../../components/common/RowGroup';
-import StateMessage from '../../components/common/StateMessage';
-import DetailLayout from '../../components/layout/DetailLayout';
 import InspectionTag from '../../components/vehicles/InspectionTag';
 import LicensePlate from '../../components/vehicles/LicensePlate';
 import { SPACING } from '../../config/theme';
@@ -18,7 +14,6 @@ export default function VehiclesScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useVehicles();
   const openForm = vehicle => navigation.navigate('VehicleForm', { vehicle });
-  const addLabel = t('account.vehicles.add');
 
   function renderVehicle(vehicle) {
     const name = getVehicleName(vehicle);
@@ -47,31 +42,18 @@ export default function VehiclesScreen({ navigation }) {
   }
 
   return (
-    <DetailLayout
+    <EditableListLayout
       title={t('account.vehicles.title')}
-      onRefresh={query.refetch}
-      footer={
-        query.data?.items.length > 0 && (
-          <ActionButton icon="plus" label={addLabel} onPress={() => openForm()} />
-        )
-      }
-    >
-      <AccountQueryView query={query}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <RowGroup>{items.map(renderVehicle)}</RowGroup>
-          ) : (
-            <StateMessage
-              icon="car"
-              title={t('account.vehicles.emptyTitle')}
-              text={t('account.vehicles.emptyText')}
-              actionLabel={addLabel}
-              onAction={() => openForm()}
-            />
-          )
-        }
-      </AccountQueryView>
-    </DetailLayout>
+      query={query}
+      renderItem={renderVehicle}
+      emptyState={{
+        icon: 'car',
+        title: t('account.vehicles.emptyTitle'),
+        text: t('account.vehicles.emptyText'),
+      }}
+      addLabel={t('account.vehicles.add')}
+      onAdd={() => openForm()}
+    />
   );
 }
 
