@@ -4,7 +4,9 @@ import { useTheme } from 'react-native-paper';
 import LiveCaseUpdates from '../components/breakdown/LiveCaseUpdates';
 import FavouriteSync from '../components/favourites/FavouriteSync';
 import PartnerAlertSync from '../components/partners/PartnerAlertSync';
+import useProfile from '../hooks/useProfile';
 import useRemoteConfig from '../hooks/useRemoteConfig';
+import useVehicles from '../hooks/useVehicles';
 import SlidingTabBar from './SlidingTabBar';
 import TabStack from './stacks/TabStack';
 import { TABS } from './tabs';
@@ -16,9 +18,11 @@ const DOCUMENT_TITLE = { enabled: false };
 
 const renderTabBar = tabBarProps => <SlidingTabBar {...tabBarProps} />;
 
-/** Loads the club's phone numbers at every start, so that they are stored before anyone needs them. */
-function RemoteConfigLoader() {
+/** Loads what a call for help needs at every start, so that it is stored before the signal is gone. */
+function EssentialDataLoader() {
   useRemoteConfig();
+  useProfile();
+  useVehicles();
   return null;
 }
 
@@ -43,7 +47,7 @@ export default function AppNavigator() {
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
-      <RemoteConfigLoader />
+      <EssentialDataLoader />
       <LiveCaseUpdates />
       <FavouriteSync />
       <PartnerAlertSync />

@@ -36,37 +36,39 @@ export default function SlidingTabBar({ state, navigation, insets }) {
     paddingBottom: Math.max(insets.bottom - SPACING.sm, SPACING.xs),
   };
   return (
-    <View role="tablist" style={[styles.bar, shadows.bar, barStyle]}>
-      <Animated.View style={[styles.indicator, { backgroundColor: colors.primary }, slideStyle]} />
-      {TABS.map((tab, index) => {
-        const isActive = index === state.index;
-        const label = t(`common.tabs.${tab.screenName}`);
-        return (
-          <PressableArea
-            key={tab.name}
-            role="tab"
-            aria-label={label}
-            aria-selected={isActive}
-            onPress={() => navigation.navigate(tab.name)}
-            style={styles.tab}
-          >
-            <View style={styles.icon}>
-              <ThemedIcon
-                name={isActive ? tab.activeIcon : tab.icon}
-                color={isActive ? 'onPrimary' : 'onSurfaceVariant'}
-              />
-            </View>
-            <ThemedText
-              variant="tag"
-              color={isActive ? 'primary' : 'onSurfaceVariant'}
-              isBold={isActive}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+    <View style={{ backgroundColor: colors.background }}>
+      <View role="tablist" style={[styles.bar, shadows.bar, barStyle]}>
+        <Animated.View style={[styles.indicator, { backgroundColor: colors.primary }, slideStyle]} />
+        {TABS.map((tab, index) => {
+          const isActive = index === state.index;
+          const label = t(`common.tabs.${tab.screenName}`);
+          return (
+            <PressableArea
+              key={tab.name}
+              role="tab"
+              aria-label={label}
+              aria-selected={isActive}
+              onPress={() => navigation.navigate(tab.name)}
+              style={styles.tab}
             >
-              {label}
-            </ThemedText>
-          </PressableArea>
-        );
-      })}
+              <View style={styles.icon}>
+                <ThemedIcon
+                  name={isActive ? tab.activeIcon : tab.icon}
+                  color={isActive ? 'onPrimary' : 'onSurfaceVariant'}
+                />
+              </View>
+              <ThemedText
+                variant="tag"
+                color={isActive ? 'primary' : 'onSurfaceVariant'}
+                isBold={isActive}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
+                {label}
+              </ThemedText>
+            </PressableArea>
+          );
+        })}
+      </View>
     </View>
   );
 }

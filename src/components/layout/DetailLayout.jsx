@@ -35,6 +35,7 @@ export default function DetailLayout({
       {isScrollable ? (
         <ScrollView
           ref={scrollRef}
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
           contentContainerStyle={[styles.content, { paddingBottom }]}

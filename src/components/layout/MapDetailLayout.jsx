@@ -43,6 +43,7 @@ export default function MapDetailLayout({
         </View>
       </View>
       <ScrollView
+        tabIndex={0}
         contentContainerStyle={[styles.content, !footer && { paddingBottom: SPACING.lg + insets.bottom }]}
       >
         {Boolean(title) && (
