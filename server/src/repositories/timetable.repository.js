@@ -18,8 +18,9 @@ const FEED_SCHEMA = `
 const getFeedDirectory = dataDirectory => path.join(dataDirectory, 'timetables');
 
 export function getFeedPath(dataDirectory, source) {
-  const sourceDigest = createHash('sha256').update(source).digest('hex').slice(0, 16);
-  return path.join(getFeedDirectory(dataDirectory), `${sourceDigest}.sqlite`);
+  const sourceDigest = createHash('sha256').update(source).digest('hex').slice(0, 8);
+  const readableName = source.replaceAll(/\W+/g, '-').slice(0, 60);
+  return path.join(getFeedDirectory(dataDirectory), `${readableName}-${sourceDigest}.sqlite`);
 }
 
 /** `version` changes whenever a feed is added, replaced or removed. */

@@ -1,13 +1,15 @@
 import { describe, expect, it } from 'vitest';
 import { importFeed, listDepartures, STOPS } from '../support/gtfsFeed.js';
+import { createFileContext } from '../support/sharedServer.js';
 import { createTestContext } from '../support/testContext.js';
 
 const POSITION_A = { lat: 48, lng: 16 };
 
+const sharedServer = await createFileContext();
+
 async function createApi(feed) {
-  const server = await createTestContext();
-  await importFeed(server, feed);
-  return server.api;
+  await importFeed(sharedServer, feed, { allowRemovals: true });
+  return sharedServer.api;
 }
 
 async function listDepartureTimes(api, stop, dateTime) {

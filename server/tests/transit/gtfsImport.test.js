@@ -8,14 +8,16 @@ import {
   listDepartures,
   STOPS,
 } from '../support/gtfsFeed.js';
+import { createFileContext } from '../support/sharedServer.js';
 import { createTestContext } from '../support/testContext.js';
 
 const TRIPS = [{ line: 'S1', calls: ['A 10:10', 'B 10:20'] }];
 const TABLES = createFeedTables({ trips: TRIPS });
 
-async function importZip(content) {
-  const server = await createTestContext();
-  return server.importContent('gtfs', { fileName: 'feed.zip', content });
+const sharedServer = await createFileContext();
+
+function importZip(content) {
+  return sharedServer.importContent('gtfs', { fileName: 'feed.zip', content });
 }
 
 const listLines = async api => (await listDepartures(api, STOPS.A)).map(departure => departure.line);
@@ -119,6 +121,7 @@ describe('import gtfs with a bad file', () => {
     ],
     [{ 'agency.txt': [{ agency_timezone: 'Europe/Athens' }] }, 'other UTC offsets than Europe/Vienna'],
     [{ 'shapes.txt': '0'.repeat(5_000_000) }, 'shapes.txt expands to over 200 times'],
+    [{ 'stops.txt': Buffer.from('stop_name\nMödling', 'latin1') }, 'not valid for encoding utf-8'],
     [{ 'second/stops.txt': [STOPS.A] }, 'contains stops.txt twice'],
   ])('names the cause: %#', async (tables, expectedMessage) => {
     await expect(importZip(await createZip({ ...TABLES, ...tables }))).rejects.toThrow(expectedMessage);

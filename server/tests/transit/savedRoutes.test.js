@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createTestContext } from '../support/testContext.js';
+import { createFileContext } from '../support/sharedServer.js';
 
 const ROUTE = {
   from: { lat: 48.2, lng: 16.37, label: 'Wien' },
@@ -7,9 +7,10 @@ const ROUTE = {
   modes: ['car'],
 };
 
+const server = await createFileContext();
+
 async function createContextWithRoute() {
-  const server = await createTestContext();
-  const { headers } = server.member;
+  const { headers } = server.createAccount('member');
   const { body: route } = await server.api.post('/me/routes').set(headers).send(ROUTE);
   const listRoutes = async () => (await server.api.get('/me/routes').set(headers)).body.items;
   return { ...server, headers, routePath: `/me/routes/${route.id}`, listRoutes };

@@ -1,15 +1,17 @@
 import polyline from '@mapbox/polyline';
 import { describe, expect, it } from 'vitest';
 import { formatStopPosition, importFeed, STOPS } from '../support/gtfsFeed.js';
+import { createFileContext } from '../support/sharedServer.js';
 import { createTestContext } from '../support/testContext.js';
 
 const A_TO_C = { from: formatStopPosition(STOPS.A), to: formatStopPosition(STOPS.C), modes: 'transit' };
 const DIRECT_TRIP = { line: 'S1', calls: ['A 10:10', 'B 10:20', 'C 10:30'] };
 
+const sharedServer = await createFileContext();
+
 async function planRoutes(feed, query) {
-  const server = await createTestContext();
-  await importFeed(server, feed);
-  return (await server.api.get('/routes').query({ ...A_TO_C, ...query })).body;
+  await importFeed(sharedServer, feed, { allowRemovals: true });
+  return (await sharedServer.api.get('/routes').query({ ...A_TO_C, ...query })).body;
 }
 
 const listLines = option => option.legs.filter(leg => leg.mode === 'transit').map(leg => leg.line);
@@ -152,9 +154,7 @@ describe('GET /routes without data', () => {
     ['modes', 'plane'],
     ['departAt', 'tomorrow'],
   ])('rejects %s=%s', async (parameterName, value) => {
-    const { api } = await createTestContext();
-
-    const response = await api.get('/routes').query({ ...A_TO_C, [parameterName]: value });
+    const response = await sharedServer.api.get('/routes').query({ ...A_TO_C, [parameterName]: value });
 
     expect(Object.keys(response.body.fields)).toEqual([parameterName]);
   });

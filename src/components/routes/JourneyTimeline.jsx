@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../config/theme';
 import useFormatters from '../../hooks/useFormatters';
+import { getVisibleLineColor } from '../../utils/colorContrast';
 import { listTimelineSteps } from '../../utils/routeOption';
 import { MODE_ICONS } from '../../utils/routePlan';
 import { joinDetails } from '../../utils/text';
@@ -59,20 +60,20 @@ function StreetLegDetails({ leg }) {
   );
 }
 
-function getRailStyle(step, colors) {
+function getRailStyle(step, theme) {
   if (!step) {
     return {};
   }
   if (step.type !== 'leg' || step.leg.mode === 'walk') {
-    return { color: colors.outline, isThin: true };
+    return { color: theme.colors.outline, isThin: true };
   }
-  return { color: step.leg.color ?? colors.accent };
+  return { color: getVisibleLineColor(step.leg.color, theme) };
 }
 
 /** An option from top to bottom: each stop with its time, and between them rides, walks and waiting times. */
 export default function JourneyTimeline({ option, from, to }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const theme = useTheme();
   const { formatDuration, formatTime } = useFormatters();
   const steps = listTimelineSteps(option, { from, to });
 
@@ -83,7 +84,7 @@ export default function JourneyTimeline({ option, from, to }) {
           key={index}
           isPoint
           time={formatTime(step.time)}
-          {...getRailStyle(steps[index + 1], colors)}
+          {...getRailStyle(steps[index + 1], theme)}
         >
           <ThemedText variant="rowTitle">{step.name ?? t('routes.detail.garage')}</ThemedText>
           {step.platform && (
@@ -96,7 +97,7 @@ export default function JourneyTimeline({ option, from, to }) {
     }
     const LegDetails = step.leg?.mode === 'transit' ? RideDetails : StreetLegDetails;
     return (
-      <TimelineRow key={index} {...getRailStyle(step, colors)}>
+      <TimelineRow key={index} {...getRailStyle(step, theme)}>
         {step.type === 'leg' ? (
           <LegDetails leg={step.leg} />
         ) : (

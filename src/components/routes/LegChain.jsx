@@ -8,10 +8,10 @@ import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import LineBadge from './LineBadge';
 
-function StreetLegSummary({ leg, text }) {
+function StreetLegSummary({ leg, text, spokenText = text }) {
   const { t } = useTranslation();
   return (
-    <View role="img" aria-label={`${t(`routes.modes.${leg.mode}`)} ${text}`} style={styles.streetLeg}>
+    <View role="img" aria-label={`${t(`routes.modes.${leg.mode}`)} ${spokenText}`} style={styles.streetLeg}>
       <ThemedIcon name={MODE_ICONS[leg.mode]} size={22} color="onSurface" />
       <ThemedText style={styles.text}>{text}</ThemedText>
     </View>
@@ -21,7 +21,7 @@ function StreetLegSummary({ leg, text }) {
 /** The legs of an option in one line: distance and road for a single leg, otherwise lines and minutes. */
 export default function LegChain({ legs }) {
   const { t } = useTranslation();
-  const { formatDistance, formatNumber } = useFormatters();
+  const { formatDistance, formatDuration, formatNumber } = useFormatters();
   const [firstLeg] = legs;
 
   if (legs.length === 1 && firstLeg.mode !== 'transit') {
@@ -39,7 +39,7 @@ export default function LegChain({ legs }) {
           {leg.mode === 'transit' ? (
             <LineBadge service={leg} />
           ) : (
-            <StreetLegSummary leg={leg} text={formatNumber(leg.durationSeconds / 60)} />
+            <StreetLegSummary leg={leg} text={formatNumber(leg.durationSeconds / 60)} spokenText={formatDuration(leg.durationSeconds)} />
           )}
         </Fragment>
       ))}

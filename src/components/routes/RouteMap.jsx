@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS } from '../../config/theme';
 import usePlatform from '../../hooks/usePlatform';
+import { getVisibleLineColor } from '../../utils/colorContrast';
 import { getBoundsOfPositions } from '../../utils/geometry';
 import { getLegCoordinates } from '../../utils/routeOption';
 import PinMarker from '../map/PinMarker';
@@ -43,7 +44,7 @@ export default function RouteMap({ legs, from, to }) {
         <MapPolyline
           key={index}
           coordinates={lines[index]}
-          color={leg.color ?? colors.accent}
+          color={getVisibleLineColor(leg.color, { colors, dark })}
           width={leg.mode === 'walk' ? WALK_LINE_WIDTH : LINE_WIDTH}
           isDashed={leg.mode === 'walk' || leg.isEstimated}
         />

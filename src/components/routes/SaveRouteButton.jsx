@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import usePlatform from '../../hooks/usePlatform';
-import usePositionLabel from '../../hooks/usePositionLabel';
 import useSavedRoutes from '../../hooks/useSavedRoutes';
 import useSnackbar from '../../hooks/useSnackbar';
 import { savedRouteApi } from '../../services/savedRouteApi';
@@ -11,7 +10,7 @@ import { getErrorText } from '../../utils/errorText';
 import { findMatchingSavedRoute, getPlanCacheKey } from '../../utils/routePlan';
 import ActionButton from '../common/ActionButton';
 
-const pickEnd = ({ lat, lng }, label) => ({ lat, lng, label });
+const pickEnd = ({ lat, lng, label }) => ({ lat, lng, label });
 
 /** Saves the ends and the mode of `option`. A guest is sent to sign in first and returns here. */
 export default function SaveRouteButton({ option, from, to }) {
@@ -22,13 +21,7 @@ export default function SaveRouteButton({ option, from, to }) {
   const { haptics } = usePlatform();
   const { isSignedIn, savedRoutes } = useSavedRoutes();
   const [saveRoute, { isLoading }] = savedRouteApi.useSaveRouteMutation();
-  // "My position" would mislead once the user has moved on, so that end is saved under its address.
-  const currentEnd = [from, to].find(end => end.isCurrentPosition);
-  const { label: positionLabel } = usePositionLabel(currentEnd);
-  const [savedFrom, savedTo] = [from, to].map(end =>
-    pickEnd(end, end.isCurrentPosition ? positionLabel : end.label),
-  );
-  const route = { from: savedFrom, to: savedTo, modes: [option.mode] };
+  const route = { from: pickEnd(from), to: pickEnd(to), modes: [option.mode] };
   const savedRoute = findMatchingSavedRoute(savedRoutes, route);
 
   async function handleSave() {

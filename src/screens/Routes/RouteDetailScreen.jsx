@@ -10,13 +10,22 @@ import RouteMap from '../../components/routes/RouteMap';
 import SaveRouteButton from '../../components/routes/SaveRouteButton';
 import { SPACING } from '../../config/theme';
 import usePlatform from '../../hooks/usePlatform';
+import usePositionLabel from '../../hooks/usePositionLabel';
 import { getNavigationTarget, listRides } from '../../utils/routeOption';
+
+/** "My position" would mislead once the user has moved on, so that end is shown and saved under its address. */
+function useAddressLabel(end) {
+  const { label } = usePositionLabel(end.isCurrentPosition ? end : null);
+  return end.isCurrentPosition ? { ...end, label } : end;
+}
 
 /** Params: a RouteOption as `option`, and its ends `from` and `to` as `{ lat, lng, label }`. */
 export default function RouteDetailScreen({ route }) {
   const { t } = useTranslation();
   const { map } = usePlatform();
-  const { option, from, to } = route.params;
+  const { option } = route.params;
+  const from = useAddressLabel(route.params.from);
+  const to = useAddressLabel(route.params.to);
 
   const footer = (
     <ButtonRow>

@@ -67,11 +67,13 @@ function convertRecord(columns, values) {
   return row;
 }
 
-/** yauzl verifies an entry's size, but not its checksum. */
-async function* verifyChecksum(chunks, entry, onChunk) {
+/** yauzl verifies an entry's size but not its checksum, and csv-parse accepts bytes that are not UTF-8. */
+async function* verifyChunks(chunks, entry, onChunk) {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
   let checksum = 0;
   for await (const chunk of chunks) {
     checksum = crc32(chunk, checksum);
+    decoder.decode(chunk, { stream: true });
     onChunk(chunk);
     yield chunk;
   }
@@ -123,7 +125,7 @@ export async function openFeedArchive(filePath, onProgress) {
 
     try {
       const chunks = await zipFile.openReadStreamPromise(entry);
-      await pipeline(verifyChecksum(chunks, entry, reportChunk), parse(CSV_OPTIONS), readRecords);
+      await pipeline(verifyChunks(chunks, entry, reportChunk), parse(CSV_OPTIONS), readRecords);
     } catch (streamError) {
       if (rowError instanceof OperatorError) {
         throw new OperatorError(`${tableName}, row ${rowNumber}: ${rowError.message}`);

@@ -1,5 +1,13 @@
 import { NO_STOP, UNREACHED_TIME } from './connectionWindow.js';
 
+function createStopTimes(stopCount, stopWalks, offsetSeconds) {
+  const times = new Int32Array(stopCount).fill(UNREACHED_TIME);
+  for (const { stopIndex, seconds } of stopWalks) {
+    times[stopIndex] = offsetSeconds + seconds;
+  }
+  return times;
+}
+
 /**
  * The basic Connection Scan (Dibbelt et al., 2018), which tracks only the best time per stop.
  * `sources` and `targets` are `{ stopIndex, seconds }`, with the time between the stop and that end of the journey.
@@ -10,12 +18,11 @@ export function scanReachability(window, direction, query) {
   const { sources, targets, startTime, endTime, slackSeconds, connectionIndexes } = query;
   const { departureTimes, runIndexes, indexBuffer } = window;
   const { sign, boardingStops, boardingTimes, alightingStops, alightingTimes, transfersByStop } = direction;
-  const bestBoardingTimes = new Int32Array(transfersByStop.length).fill(UNREACHED_TIME);
-  const bestAlightingTimes = bestBoardingTimes.slice();
-  const targetSeconds = bestBoardingTimes.slice();
+  const stopCount = transfersByStop.length;
+  const bestBoardingTimes = createStopTimes(stopCount, sources, sign * startTime);
+  const bestAlightingTimes = createStopTimes(stopCount, [], 0);
+  const targetSeconds = createStopTimes(stopCount, targets, 0);
   const isRunReached = new Uint8Array(window.runs.length);
-  sources.forEach(({ stopIndex, seconds }) => (bestBoardingTimes[stopIndex] = sign * startTime + seconds));
-  targets.forEach(({ stopIndex, seconds }) => (targetSeconds[stopIndex] = seconds));
 
   let bestTime = UNREACHED_TIME;
   let timeLimit = sign * endTime;

@@ -1,0 +1,43 @@
+import { getReadableTextColor } from '../../src/utils/colorContrast';
+import { listUpcomingDepartures } from '../../src/utils/departures';
+import { getNavigationTarget, listTimelineSteps } from '../../src/utils/routeOption';
+import { PALACE, PARK_AND_RIDE_OPTION } from '../screens/Routes/routeFixtures';
+
+describe('listUpcomingDepartures', () => {
+  it.each([
+    ['2027-01-12T08:59:00Z', [null]],
+    ['2027-01-12T09:54:30Z', [5]],
+    ['2027-01-12T09:59:30Z', [0]],
+    ['2027-01-12T10:00:01Z', []],
+  ])('counts down to 10:00 at %s', (now, expectedMinutes) => {
+    const departures = listUpcomingDepartures([{ departAt: '2027-01-12T10:00:00Z' }], Date.parse(now));
+
+    expect(departures.map(departure => departure.minutesLeft)).toEqual(expectedMinutes);
+  });
+});
+
+describe('a park-and-ride option', () => {
+  it('navigates to the garage by car', () => {
+    expect(getNavigationTarget(PARK_AND_RIDE_OPTION)).toMatchObject({
+      destination: { name: 'Wien Mitte' },
+      mode: 'car',
+    });
+  });
+
+  it('shows the time to park in its timeline', () => {
+    const steps = listTimelineSteps(PARK_AND_RIDE_OPTION, { from: { label: 'Home' }, to: PALACE });
+
+    expect(steps.filter(step => step.type === 'pause')).toEqual([
+      { type: 'pause', kind: 'park', seconds: 300 },
+    ]);
+  });
+});
+
+describe('getReadableTextColor', () => {
+  it.each([
+    ['#002682', 'white'],
+    ['#FFD500', 'black'],
+  ])('writes on %s in %s', (background, expectedColor) => {
+    expect(getReadableTextColor(background)).toBe(expectedColor);
+  });
+});

@@ -1,0 +1,58 @@
+const { changeDevice, createAccount } = require('../support/fixtures');
+const { captureFlow } = require('../support/screenCapture');
+
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
+async function searchDestination({ page, t }, text) {
+  await pressButton(page, t('routes.planner.chooseDestination'));
+  await page.getByRole('searchbox').fill(text);
+  await page.getByRole('button', { name: text }).first().waitFor();
+}
+
+captureFlow('route planning', async ({ page, t, open, capture }) => {
+  await open({ path: 'routes', account: await createAccount('member') });
+  await capture('routes-start');
+  await searchDestination({ page, t }, 'Schönbrunn');
+  await capture('routes-search');
+  await pressButton(page, 'Schönbrunn');
+  await page.getByText(t('routes.option.fastest')).waitFor();
+  await capture('routes-options');
+  await pressButton(page, /U3.*U4/);
+  await capture('routes-detail-transit');
+  await pressButton(page, t('routes.detail.save'));
+  await pressButton(page, t('routes.detail.isSaved'));
+  await capture('routes-saved-route');
+  await pressButton(page, t('routes.saved.rename'));
+  await capture('routes-rename');
+});
+
+captureFlow('long route', async ({ page, t, open, capture }) => {
+  await open({ path: 'routes' });
+  await searchDestination({ page, t }, 'Graz');
+  await pressButton(page, 'Graz');
+  await page.getByText(t('routes.option.fastest')).waitFor();
+  await capture('routes-options-long');
+  await pressButton(page, 'A2');
+  await capture('routes-detail-car');
+  await pressButton(page, t('common.back'));
+  await pressButton(page, `${t('routes.planner.start')}:`);
+  await capture('routes-search-start');
+});
+
+captureFlow('departures', async ({ page, t, open, capture }) => {
+  await open({ path: 'departures' });
+  await page.getByText(t('routes.option.timetableNote')).waitFor();
+  await capture('routes-departures');
+  await changeDevice(page, { network: 'offline' });
+  await capture('routes-departures-offline');
+});
+
+captureFlow('departures far from any stop', async ({ open, capture }) => {
+  await open({ path: 'departures', device: { position: { lat: 47.5, lng: 13.6 } } });
+  await capture('routes-departures-empty');
+});
+
+captureFlow('saved routes without any', async ({ open, capture }) => {
+  await open({ path: 'saved-routes', account: await createAccount('member') });
+  await capture('routes-saved-empty');
+});
