@@ -9,31 +9,45 @@ const MAX_QUEUED_TASK_COUNT = 128;
 const RETIRED_WORKER_TIMEOUT_MS = 30_000;
 
 const snapshotsByContext = new WeakMap();
+const poolsByContext = new WeakMap();
+
+/** The running worker pools, which stop when the context closes. */
+function getPools(context) {
+  if (!poolsByContext.has(context)) {
+    poolsByContext.set(context, new Set());
+    context.events.once('close', () => getPools(context).forEach(pool => stopPool(context, pool)));
+  }
+  return poolsByContext.get(context);
+}
+
+function startPool(context, filePaths) {
+  const pool = new Piscina({
+    filename: WORKER_PATH,
+    workerData: { filePaths },
+    minThreads: 1,
+    maxThreads: 1,
+  });
+  pool.on('error', error => context.logger.error({ stack: error.stack }, 'timetable worker failed'));
+  getPools(context).add(pool);
+  return pool;
+}
+
+function stopPool(context, pool) {
+  getPools(context).delete(pool);
+  pool.destroy();
+}
 
 /** The feeds as they are on disk now. Requests that began on the previous snapshot finish on its worker. */
 function getSnapshot(context) {
   const feedFiles = listFeedFiles(context.config.dataDirectory);
   const previousSnapshot = snapshotsByContext.get(context);
   if (previousSnapshot?.version !== feedFiles.version) {
-    setTimeout(() => previousSnapshot?.stopWorker?.(), RETIRED_WORKER_TIMEOUT_MS).unref();
     snapshotsByContext.set(context, feedFiles);
+    if (previousSnapshot?.pool) {
+      setTimeout(() => stopPool(context, previousSnapshot.pool), RETIRED_WORKER_TIMEOUT_MS).unref();
+    }
   }
   return snapshotsByContext.get(context);
-}
-
-function startWorker(context, snapshot) {
-  snapshot.pool = new Piscina({
-    filename: WORKER_PATH,
-    workerData: { filePaths: snapshot.filePaths },
-    minThreads: 1,
-    maxThreads: 1,
-  });
-  snapshot.pool.on('error', error => context.logger.error({ stack: error.stack }, 'timetable worker failed'));
-  snapshot.stopWorker = () => {
-    context.events.off('close', snapshot.stopWorker);
-    snapshot.pool.destroy();
-  };
-  context.events.on('close', snapshot.stopWorker);
 }
 
 /**
@@ -45,9 +59,7 @@ export function connectToTimetable(context) {
   if (snapshot.filePaths.length === 0) {
     return null;
   }
-  if (!snapshot.pool) {
-    startWorker(context, snapshot);
-  }
+  snapshot.pool ??= startPool(context, snapshot.filePaths);
   return async function runTask(name, parameters) {
     if (snapshot.pool.queueSize >= MAX_QUEUED_TASK_COUNT) {
       throw new UnavailableError(

@@ -9,7 +9,9 @@ it('refuses timetable tasks beyond the queue limit and finishes the others', asy
   const runTask = connectToTimetable(server.context);
   const query = { position: { lat: 48, lng: 16 }, epochSeconds: server.clock.now().getTime() / 1000 };
 
-  const results = await Promise.allSettled(Array.from({ length: 200 }, () => runTask('findDepartures', query)));
+  const results = await Promise.allSettled(
+    Array.from({ length: 200 }, () => runTask('findDepartures', query)),
+  );
 
   expect(results[0].status).toBe('fulfilled');
   expect(results.at(-1).reason).toMatchObject({ status: 503, code: 'routing_busy' });

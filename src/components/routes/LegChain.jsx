@@ -39,7 +39,11 @@ export default function LegChain({ legs }) {
           {leg.mode === 'transit' ? (
             <LineBadge service={leg} />
           ) : (
-            <StreetLegSummary leg={leg} text={formatNumber(leg.durationSeconds / 60)} spokenText={formatDuration(leg.durationSeconds)} />
+            <StreetLegSummary
+              leg={leg}
+              text={formatNumber(leg.durationSeconds / 60)}
+              spokenText={formatDuration(leg.durationSeconds)}
+            />
           )}
         </Fragment>
       ))}
