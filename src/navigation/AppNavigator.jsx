@@ -6,7 +6,7 @@ import FavouriteSync from '../components/favourites/FavouriteSync';
 import PartnerAlertSync from '../components/partners/PartnerAlertSync';
 import useProfile from '../hooks/useProfile';
 import useRemoteConfig from '../hooks/useRemoteConfig';
-import useVehicles from '../hooks/useVehicles';
+import useOwnVehicles from '../hooks/useOwnVehicles';
 import SlidingTabBar from './SlidingTabBar';
 import TabStack from './stacks/TabStack';
 import { TABS } from './tabs';
@@ -22,7 +22,7 @@ const renderTabBar = tabBarProps => <SlidingTabBar {...tabBarProps} />;
 function EssentialDataLoader() {
   useRemoteConfig();
   useProfile();
-  useVehicles();
+  useOwnVehicles();
   return null;
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isUnreachable } from '../../api/apiError';
-import useVehicles from '../../hooks/useVehicles';
+import useOwnVehicles from '../../hooks/useOwnVehicles';
 import ReadOutPositionCard from '../breakdown/ReadOutPositionCard';
 import ActionButton from '../common/ActionButton';
 import IconAction from '../common/IconAction';
@@ -14,7 +14,7 @@ import AbroadLineButton from './AbroadLineButton';
 /** Replaces the questions when the server has not confirmed `request`, a result of `useAbroadRequest`. */
 export default function AbroadFailure({ request, memberNumber }) {
   const { t } = useTranslation();
-  const vehicles = useVehicles().data?.items ?? [];
+  const vehicles = useOwnVehicles().data?.items ?? [];
   const { answers, position, error, errorText, isSubmitting, submitForm, dismissError } = request;
   return (
     <DetailLayout

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useAccountQuery from '../../hooks/useAccountQuery';
 import useToday from '../../hooks/useToday';
-import useVehicles from '../../hooks/useVehicles';
+import useOwnVehicles from '../../hooks/useOwnVehicles';
 import { accountApi } from '../../services/accountApi';
 import { familyMemberApi } from '../../services/familyMemberApi';
 import { isCovered, isValidOn } from '../../utils/membership';
@@ -29,7 +29,7 @@ export default function MembershipRows() {
   const today = useToday();
   const products = useAccountQuery(accountApi.endpoints.listProducts).data?.items;
   const familyMembers = useAccountQuery(familyMemberApi.endpoints.listFamilyMembers).data?.items;
-  const vehicles = useVehicles().data?.items;
+  const vehicles = useOwnVehicles().data?.items;
   const dueVehicle = vehicles && findMostUrgentInspection(vehicles, today);
   const activeProductCount = products?.filter(product => isValidOn(product, today)).length;
   return (

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useScreenResult } from '../../hooks/useScreenResult';
-import useVehicles from '../../hooks/useVehicles';
+import useOwnVehicles from '../../hooks/useOwnVehicles';
 import { getVehicleName } from '../../utils/vehicle';
 import ListRow from '../common/ListRow';
 import RequestError from '../common/RequestError';
@@ -24,7 +24,7 @@ function VehicleRow({ vehicle, ...rowProps }) {
 /** The `vehicleId` field of `form`. A member's only vehicle is chosen for them. */
 export default function VehicleField({ form: { control, setValue } }) {
   const { t } = useTranslation();
-  const query = useVehicles();
+  const query = useOwnVehicles();
   const { field, fieldState } = useController({ control, name: 'vehicleId' });
   const [isChoosing, setIsChoosing] = useState(false);
   const vehicles = query.data?.items;

@@ -6,13 +6,13 @@ import ListRow from '../../components/common/ListRow';
 import InspectionTag from '../../components/vehicles/InspectionTag';
 import LicensePlate from '../../components/vehicles/LicensePlate';
 import { SPACING } from '../../config/theme';
-import useVehicles from '../../hooks/useVehicles';
+import useOwnVehicles from '../../hooks/useOwnVehicles';
 import { vehicleApi } from '../../services/vehicleApi';
 import { getVehicleName } from '../../utils/vehicle';
 
 export default function VehiclesScreen({ navigation }) {
   const { t } = useTranslation();
-  const query = useVehicles();
+  const query = useOwnVehicles();
   const openForm = vehicle => navigation.navigate('VehicleForm', { vehicle });
 
   function renderVehicle(vehicle) {
