@@ -103,8 +103,9 @@ schemas:
     additionalProperties: false
     minProperties: 1
     properties:
-      lat: { $ref: '#/components/schemas/Latitude' }
-      lng: { $ref: '#/components/schemas/Longitude' }
+      lat:
+        { type: number, nullable: true, minimum: -90, maximum: 90, description: Null removes the position. }
+      lng: { type: number, nullable: true, minimum: -180, maximum: 180 }
       accuracyMeters: { $ref: '#/components/schemas/AccuracyMeters' }
       locationDescription: { $ref: '#/components/schemas/LocationDescription' }
       phone: { $ref: '#/components/schemas/CallbackPhone' }

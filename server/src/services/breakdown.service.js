@@ -22,8 +22,9 @@ import { requireActiveMembership } from './membership.service.js';
 const STATES_BEFORE_ARRIVAL = ['submitted', 'accepted', 'dispatched'];
 const MAX_CORRECTION_COUNT = 50;
 
-function requirePositionInAustria({ lat, lng }) {
-  if (lat !== undefined && lng !== undefined && !isIn([lng, lat], 'AT')) {
+function requirePositionInAustria(body) {
+  const { lat, lng } = parseOptionalPosition(body);
+  if (lat !== null && !isIn([lng, lat], 'AT')) {
     throw new InvalidFieldError('lat', 'outside_austria', 'lat and lng must lie in Austria');
   }
 }
@@ -98,8 +99,7 @@ export function correctBreakdownCase(context, { caseId, userId, body }) {
     const breakdownCase = getOwnBreakdownCase(context, { caseId, userId });
     requireStateBeforeArrival(breakdownCase, 'case_not_correctable');
     requirePositionInAustria(body);
-    const hasNewPosition = parseOptionalPosition(body).lat !== null;
-    const accuracyMeters = hasNewPosition ? null : breakdownCase.accuracyMeters;
+    const accuracyMeters = 'lat' in body ? null : breakdownCase.accuracyMeters;
     const details = parseBreakdownDetails(context, { ...breakdownCase, accuracyMeters, ...body });
     return applyCorrection(context, breakdownCase, details);
   });

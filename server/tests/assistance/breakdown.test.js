@@ -121,6 +121,18 @@ describe('open breakdown case', () => {
     expect(response.body).toMatchObject({ note: 'Level 2 of the garage', lat: 48.19872, accuracyMeters: 12 });
   });
 
+  it('replaces a wrong position by a description', async () => {
+    const { casePath, sendPatch } = await createBreakdownContext();
+
+    const response = await sendPatch(casePath, { lat: null, lng: null, locationDescription: 'A2, km 41' });
+
+    expect(response.body).toMatchObject({
+      lat: null,
+      accuracyMeters: null,
+      locationDescription: 'A2, km 41',
+    });
+  });
+
   it('can be cancelled while the patrol is on its way', async () => {
     const { patchAsStaff, cancelAsMember } = await createBreakdownContext();
     await patchAsStaff({ state: 'dispatched' });

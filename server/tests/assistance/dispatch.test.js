@@ -85,6 +85,15 @@ describe('dispatch', () => {
     ]);
   });
 
+  it('shows the co-insured family', async () => {
+    const { casePath, sendPost, getBody, staff } = await createBreakdownContext();
+    await sendPost('/me/family-members', { firstName: 'Mia', birthDate: '2015-04-02' });
+
+    const { member } = await getBody(`/staff${casePath}`, staff);
+
+    expect(member.familyMembers).toMatchObject([{ firstName: 'Mia', birthDate: '2015-04-02' }]);
+  });
+
   it('tells the member the reason of a cancellation', async () => {
     const { casePath, sendPost, getBody, staff } = await createBreakdownContext();
 

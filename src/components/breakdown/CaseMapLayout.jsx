@@ -12,7 +12,8 @@ import IconMarker from '../map/IconMarker';
 import PinMarker from '../map/PinMarker';
 
 const STREET_ZOOM = 15;
-const MAP_HEIGHT_FRACTION = 0.33;
+const MIN_MAP_HEIGHT = 170;
+const PREFERRED_PANEL_HEIGHT = 500;
 
 /** A map of the member's `position` and the patrol, above a scrolling panel with `children`. */
 export default function CaseMapLayout({ position, patrolPosition, children }) {
@@ -51,7 +52,7 @@ export default function CaseMapLayout({ position, patrolPosition, children }) {
         isDark={dark}
         padding={{ top: insets.top + SPACING.lg, bottom: RADIUS.sheet }}
         onViewportChange={handleViewportChange}
-        style={{ height: height * MAP_HEIGHT_FRACTION + RADIUS.sheet }}
+        style={{ height: Math.max(MIN_MAP_HEIGHT, height - PREFERRED_PANEL_HEIGHT) + RADIUS.sheet }}
       >
         <PinMarker position={position} label={t('breakdown.pin.label')} />
         {patrolPosition && (

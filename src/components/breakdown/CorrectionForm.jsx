@@ -36,7 +36,9 @@ export default function CorrectionForm({ breakdownCase }) {
   const location = useGpsPin(form, { hasDraft: false });
 
   async function sendValues(values) {
-    await correctCase({ caseId: breakdownCase.id, data: createRequestBody(values) }).unwrap();
+    // A field that is left out stays as it is, so a removed pin is sent as null.
+    const data = { lat: null, lng: null, ...createRequestBody(values) };
+    await correctCase({ caseId: breakdownCase.id, data }).unwrap();
     dispatch(draftDiscarded());
     showSnackbar(t('breakdown.correction.sent'));
     navigation.goBack();

@@ -56,7 +56,7 @@ export default function RequestForm({ request, onDiscardDraft }) {
   return (
     <DetailLayout title={t('breakdown.title')} scrollRef={scrollRef} footer={footer}>
       <NoticeBanner
-        tone="neutral"
+        tone="primary"
         icon="ambulance"
         text={t('breakdown.form.injuryQuestion')}
         actionLabel={t('breakdown.form.callEmergency')}
