@@ -67,12 +67,14 @@ export default function DetourCard({ detour, litresPerFill }) {
             })}
             amountText={formatCost(-comparison.priceSavingEur)}
           />
-          <AmountLine
-            label={t('fuel.detour.extraDistance', {
-              distance: formatDistance(comparison.extraDistanceMeters),
-            })}
-            amountText={formatCost(comparison.detourCostEur)}
-          />
+          {comparison.extraDistanceMeters > 0 && (
+            <AmountLine
+              label={t('fuel.detour.extraDistance', {
+                distance: formatDistance(comparison.extraDistanceMeters),
+              })}
+              amountText={formatCost(comparison.detourCostEur)}
+            />
+          )}
           <ThemedText variant="secondary" color="onSurfaceVariant">
             {t('fuel.detour.comparedWith', {
               name: comparison.nearestStation.name,

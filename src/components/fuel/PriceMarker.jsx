@@ -14,7 +14,7 @@ const LOOKS = {
   best: { color: 'surface', background: 'success', border: 'success' },
   ranked: { color: 'onPrimary', background: 'primary', border: 'primary' },
   plain: { color: 'onSurface', background: 'surface', border: 'outlineVariant' },
-  muted: { color: 'onSurfaceVariant', background: 'outlineVariant', border: 'outlineVariant' },
+  muted: { color: 'onSurfaceVariant', background: 'outlineVariant', border: 'surface' },
 };
 // Above the unranked pills: a better rank covers a worse one, and the selection covers all.
 const SELECTED_Z_INDEX = 20;

@@ -13,7 +13,10 @@ function getPriceEur(station, fuelType, time) {
   const isAfternoon = time.hour() >= 12 && time.hour() < 20;
   const surchargeEur = isAfternoon ? AFTERNOON_SURCHARGE_EUR : 0;
   const priceEur =
-    BASE_PRICES_EUR[fuelType] + station.premiumEur + MARKET_OFFSETS_EUR[time.day()] + surchargeEur;
+    BASE_PRICES_EUR[fuelType] +
+    station.premiumEur +
+    MARKET_OFFSETS_EUR[time.subtract(12, 'hour').day()] +
+    surchargeEur;
   // Pump prices end in 4 or 9.
   return (Math.round(priceEur * 200) / 200 - 0.001).toFixed(3);
 }
@@ -30,10 +33,10 @@ function getLatestReportTime(station, now) {
 
 /** Twice a day for the past week in cities; elsewhere every other day, which keeps the sample quick to load. */
 export function createHistoryTimes(now) {
-  const days = Array.from({ length: 8 }, (unused, index) => dayjs(now).startOf('day').subtract(index, 'day'));
+  const days = Array.from({ length: 9 }, (unused, index) => dayjs(now).startOf('day').subtract(index, 'day'));
   return {
     city: days.flatMap(day => [day.hour(12), day.hour(20)]),
-    town: days.filter((day, index) => index % 2 === 1).map(day => day.hour(20)),
+    town: days.filter((day, index) => index % 2 === 0).map(day => day.hour(20)),
   };
 }
 
