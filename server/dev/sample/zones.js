@@ -6,6 +6,7 @@ const PREVIEW_POSITION = { lat: 48.19872, lng: 16.40011 };
 const VIENNA_TARIFF = '1,70 € je 30 min';
 const VIENNA_SECTORS = ['Nordost', 'Nord', 'Nordwest', 'West', 'Südwest', 'Süd', 'Südost', 'Ost'];
 const CORNER_COUNT = 24;
+const BORDER_JITTER_DEGREES = 0.002;
 const STREET_NAMES = ['Marktgasse', 'Lindenallee', 'Brunnengasse', 'Schulgasse', 'Parkring', 'Mozartstraße'];
 
 function createRule(hours, maxMinutes, tariffText = '1,20 € je 30 min') {
@@ -55,15 +56,29 @@ function createPolygon(...outlines) {
   return { type: 'Polygon', coordinates: outlines.map(outline => [...outline, outline[0]]) };
 }
 
-function listViennaDistricts(innerOutline, outerOutline) {
+/** The bends of a border between two districts, from the inner outline outwards. */
+function createBorder(random, [innerLng, innerLat], [outerLng, outerLat]) {
+  const pickJitter = () => random.nextNumber(-BORDER_JITTER_DEGREES, BORDER_JITTER_DEGREES);
+  return [0.12, 0.25, 0.38, 0.52, 0.68, 0.84].map(share => [
+    innerLng + (outerLng - innerLng) * share + pickJitter(),
+    innerLat + (outerLat - innerLat) * share + pickJitter(),
+  ]);
+}
+
+function listViennaDistricts(random, innerOutline, outerOutline) {
   const cornersPerSector = CORNER_COUNT / VIENNA_SECTORS.length;
-  return VIENNA_SECTORS.map((sectorName, sectorIndex) => {
+  const borders = VIENNA_SECTORS.map((unused, index) =>
+    createBorder(random, innerOutline[index * cornersPerSector], outerOutline[index * cornersPerSector]),
+  );
+  return VIENNA_SECTORS.map((sectorName, index) => {
     const sliceArc = outline =>
-      [...outline, outline[0]].slice(
-        sectorIndex * cornersPerSector,
-        (sectorIndex + 1) * cornersPerSector + 1,
-      );
-    const geometry = createPolygon([...sliceArc(outerOutline), ...sliceArc(innerOutline).reverse()]);
+      [...outline, outline[0]].slice(index * cornersPerSector, (index + 1) * cornersPerSector + 1);
+    const geometry = createPolygon([
+      ...borders[index],
+      ...sliceArc(outerOutline),
+      ...borders[(index + 1) % borders.length].toReversed(),
+      ...sliceArc(innerOutline).reverse(),
+    ]);
     return { name: `Wien ${sectorName}`, ...DISTRICT_RULE, geometry };
   });
 }
@@ -105,7 +120,11 @@ function listCityZones(random, city) {
     geometry: createPolygon(innerOutline),
   };
   if (city.name === 'Wien') {
-    return [centre, ...listViennaDistricts(innerOutline, outerOutline), ...listViennaStreets(random, city)];
+    return [
+      centre,
+      ...listViennaDistricts(random, innerOutline, outerOutline),
+      ...listViennaStreets(random, city),
+    ];
   }
   if (city.name in OUTER_RULES) {
     return [

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import useDistanceText from '../../hooks/useDistanceText';
 import useGarageLayer from '../../hooks/useGarageLayer';
 import useGarageTexts from '../../hooks/useGarageTexts';
@@ -57,7 +58,7 @@ function GarageSelection({ garage }) {
   return (
     <SelectionPanel
       title={title}
-      subtitle={joinDetails(garage.address, distanceText, spacesText)}
+      subtitle={joinDetails(distanceText, spacesText)}
       destination={garage}
       headerAction={<FavouriteStar targetType="garage" targetId={garage.id} name={title} />}
       onOpenDetail={() => navigation.navigate('GarageDetail', { garageId: garage.id })}
@@ -65,6 +66,7 @@ function GarageSelection({ garage }) {
       <GaragePrices garage={garage} />
       {garage.memberBenefit && (
         <StatusTag
+          style={styles.benefit}
           tone="success"
           icon="tag-heart"
           label={t('parking.garage.benefit', { benefit: garage.memberBenefit })}
@@ -73,3 +75,5 @@ function GarageSelection({ garage }) {
     </SelectionPanel>
   );
 }
+
+const styles = StyleSheet.create({ benefit: { alignSelf: 'flex-start' } });

@@ -21,9 +21,7 @@ export default function ParkingAnswerView({ answer }) {
     <>
       <ParkingVerdict answer={answer} />
       {isNearBoundary && <NoticeBanner text={t('parking.check.nearBoundary')} />}
-      {answer.status !== null && (
-        <NoticeBanner tone="primary" icon="sign-caution" text={t('parking.signDecides')} />
-      )}
+      {answer.status !== null && <NoticeBanner tone="primary" text={t('parking.signDecides')} />}
       {(zone || residentsBays.length > 0) && (
         <RowGroup>
           {residentsBays

@@ -11,7 +11,7 @@ export default function ZoneSchedule({ title, days }) {
   const { t } = useTranslation();
   const { formatWeekday } = useFormatters();
   return (
-    <SurfaceCard>
+    <SurfaceCard style={styles.card}>
       <ThemedText role="heading" variant="rowTitle">
         {t('parking.hours.week', { title })}
       </ThemedText>
@@ -30,6 +30,7 @@ export default function ZoneSchedule({ title, days }) {
 }
 
 const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
   day: { flexDirection: 'row', gap: SPACING.lg },
   times: { flex: 1, textAlign: 'right' },
 });

@@ -46,7 +46,7 @@ export default function ZoneDetailScreen({ route }) {
       <SurfaceCard>
         <ZoneFacts zone={zone} />
       </SurfaceCard>
-      <NoticeBanner tone="primary" icon="sign-caution" text={t('parking.signDecides')} />
+      <NoticeBanner tone="primary" text={t('parking.signDecides')} />
       {schedules
         .filter(([, schedule]) => schedule)
         .map(([name, schedule]) => (
