@@ -6,6 +6,7 @@ import useCachedQuery from './useCachedQuery';
 import useNow from './useNow';
 
 const EXPIRY_CHECK_INTERVAL_MS = 5000;
+const PIN_ACCURACY_METERS = 10;
 
 /** The cached query for the parking rule at `position`. An answer for another position or an earlier rule is dropped. */
 export default function useParkingAnswer(position) {
@@ -13,7 +14,7 @@ export default function useParkingAnswer(position) {
   const params = position && {
     lat: Number(position.lat.toFixed(5)),
     lng: Number(position.lng.toFixed(5)),
-    accuracyMeters: Math.ceil(position.accuracyMeters ?? 0),
+    accuracyMeters: Math.ceil(position.accuracyMeters ?? PIN_ACCURACY_METERS),
   };
   const query = useCachedQuery(parkingApi.endpoints.getParkingAnswer, params, {
     cacheKey: 'parking-answer',

@@ -19,6 +19,10 @@ export function getZoneKind({ residentsOnly, paidHours, timeLimitHours }) {
   return timeLimitHours ? 'disc' : 'unknown';
 }
 
+export function isLargeZone(zone) {
+  return zone.areaSquareMeters >= LARGE_ZONE_SQUARE_METERS;
+}
+
 /** The coordinates of each polygon or line of a GeoJSON geometry. */
 export function listGeometryParts({ type, coordinates }) {
   return type.startsWith('Multi') ? coordinates : [coordinates];
@@ -53,16 +57,19 @@ export function listIntersecting(items, { bounds, center }) {
   return items
     .filter(item => doBoundsIntersect(item.bounds, bounds))
     .map(item => ({ item, distanceMeters: getDistanceToBounds(center, item.bounds) }))
-    .sort((first, second) => first.distanceMeters - second.distanceMeters)
+    .sort(
+      (first, second) =>
+        first.distanceMeters - second.distanceMeters ||
+        getDistanceMeters(center, first.item) - getDistanceMeters(center, second.item),
+    )
     .map(({ item }) => item);
 }
 
 /** The zones to draw, within MAX_ZONE_SHAPE_COUNT: large ones take priority, then the order of `zones`. Largest first. */
 export function selectDrawnZones(zones) {
-  const isLarge = zone => zone.areaSquareMeters >= LARGE_ZONE_SQUARE_METERS;
   const drawnZones = [];
   let shapeCount = 0;
-  for (const zone of [...zones.filter(isLarge), ...zones.filter(other => !isLarge(other))]) {
+  for (const zone of [...zones.filter(isLargeZone), ...zones.filter(other => !isLargeZone(other))]) {
     const partCount = listGeometryParts(zone.polygon).length;
     if (shapeCount + partCount <= MAX_ZONE_SHAPE_COUNT) {
       drawnZones.push(zone);

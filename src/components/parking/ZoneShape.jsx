@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 import usePlatform from '../../hooks/usePlatform';
-import { getZoneKind, isLineGeometry, listGeometryParts } from '../../utils/zones';
+import { getZoneKind, isLargeZone, isLineGeometry, listGeometryParts } from '../../utils/zones';
 import { FILL_ALPHA, PARKING_LOOKS } from './parkingLooks';
 
 function ZoneShape({ zone, isSelected, onSelect }) {
@@ -9,6 +9,8 @@ function ZoneShape({ zone, isSelected, onSelect }) {
   const { MapPolygon, MapPolyline } = usePlatform().map;
   const color = colors[PARKING_LOOKS[getZoneKind(zone)].mapColor];
   const handlePress = onSelect && (() => onSelect(zone.id));
+  // Streets and bays lie above their district, so that they receive the taps.
+  const zIndex = isLargeZone(zone) ? 0 : 1;
   const fillAlpha = isSelected || zone.residentsOnly ? FILL_ALPHA.strong : FILL_ALPHA.normal;
 
   return listGeometryParts(zone.polygon).map((coordinates, index) =>
@@ -18,6 +20,7 @@ function ZoneShape({ zone, isSelected, onSelect }) {
         coordinates={coordinates}
         color={color}
         width={isSelected ? 9 : 5}
+        zIndex={zIndex}
         onPress={handlePress}
       />
     ) : (
@@ -26,6 +29,7 @@ function ZoneShape({ zone, isSelected, onSelect }) {
         rings={coordinates}
         fillColor={color + fillAlpha}
         strokeColor={color}
+        zIndex={zIndex}
         onPress={handlePress}
       />
     ),

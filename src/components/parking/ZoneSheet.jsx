@@ -15,7 +15,7 @@ import ZoneCityRow from './ZoneCityRow';
 import ZoneFacts from './ZoneFacts';
 import ZoneRow from './ZoneRow';
 
-const MAX_LISTED_COUNT = 50;
+const MAX_LISTED_COUNT = 15;
 
 export default function ZoneSheet() {
   const { t } = useTranslation();

@@ -48,7 +48,7 @@ export default function ZoneDetailScreen({ route }) {
       </SurfaceCard>
       <NoticeBanner tone="primary" text={t('parking.signDecides')} />
       {schedules
-        .filter(([, schedule]) => schedule)
+        .filter(([, schedule]) => schedule?.nextChangeAt)
         .map(([name, schedule]) => (
           <ZoneSchedule key={name} title={t(SCHEDULE_TITLE_KEYS[name])} days={schedule.days} />
         ))}
