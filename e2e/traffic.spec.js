@@ -29,7 +29,6 @@ async function publishAccident(staff, offsetMeters) {
   const report = await postTrafficReport(staff, await getPositionSouthOfRoute(offsetMeters));
   const body = { type: 'accident', description: `Accident at ${offsetMeters} m`, durationMinutes: 5 };
   await callApi(`POST /staff/traffic-reports/${report.id}/publish`, { account: staff, body });
-  return report;
 }
 
 test('Acceptance check 9: Traffic along route', async ({ page }) => {
@@ -76,7 +75,7 @@ test('a retry after a lost response leaves one report, with its photo', async ({
   await expect(page.getByRole('img', { name: 'Your photo' })).toBeVisible();
 });
 
-test('the camera still reloads after 60 s, but not in the background', async ({ page }) => {
+test('the camera still reloads after 60 s and on return, but not in the background', async ({ page }) => {
   const stillUrls = [];
   page.on('request', request => request.url().includes('/dev/cameras/') && stillUrls.push(request.url()));
   await page.clock.install();
@@ -89,6 +88,9 @@ test('the camera still reloads after 60 s, but not in the background', async ({ 
   await changeDevice(page, { isAppActive: false });
   await page.clock.runFor(1000);
   await page.clock.fastForward(180_000);
+  const foregroundResponse = page.waitForResponse(/dev\/cameras/);
+  await changeDevice(page, { isAppActive: true });
+  await foregroundResponse;
 
-  expect(new Set(stillUrls).size).toBe(2);
+  expect(new Set(stillUrls).size).toBe(3);
 });

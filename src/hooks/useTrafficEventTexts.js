@@ -2,14 +2,19 @@ import { useTranslation } from 'react-i18next';
 import useFormatters from './useFormatters';
 
 const DAY_MS = 24 * 3_600_000;
+// Within these days of now, the time alone is unambiguous, also across midnight.
+const TIME_ONLY_DAYS = 0.25;
 
 /** The user's texts for a traffic event. Those for which the event has no data are null. */
 export default function useTrafficEventTexts(event) {
   const { t } = useTranslation();
-  const { formatDate, formatDateTime, formatDayAndMonth, formatDuration } = useFormatters();
+  const { formatDate, formatDateTime, formatDayAndMonth, formatDuration, formatTime } = useFormatters();
 
   function formatShortTime(instant) {
     const offsetDays = Math.abs(Date.parse(instant) - Date.now()) / DAY_MS;
+    if (offsetDays < TIME_ONLY_DAYS) {
+      return formatTime(instant);
+    }
     if (offsetDays < 2) {
       return formatDateTime(instant);
     }

@@ -29,8 +29,13 @@ export default function TrafficEventRow({ event, distanceText, onPress }) {
             {description}
           </ThemedText>
         )}
+        {direction && (
+          <ThemedText variant="secondary" color="onSurfaceVariant">
+            {direction}
+          </ThemedText>
+        )}
         <ThemedText variant="secondary" color="onSurfaceVariant">
-          {joinDetails(distanceText, direction, period)}
+          {joinDetails(distanceText, period)}
         </ThemedText>
       </View>
     </PressableArea>

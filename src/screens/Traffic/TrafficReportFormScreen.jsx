@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
@@ -38,6 +38,15 @@ export default function TrafficReportFormScreen() {
     async values => setSentReport(await createReport({ ...values, idempotencyKey }).unwrap()),
     'traffic',
   );
+  const scrollRef = useRef(null);
+
+  // The type and the position take no keyboard focus, which would scroll their errors into view.
+  async function handleSubmit() {
+    await submitForm();
+    if (!form.getValues('type') || !form.getValues('position')) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    }
+  }
 
   if (sentReport) {
     return <ReportConfirmation report={sentReport} />;
@@ -62,12 +71,12 @@ export default function TrafficReportFormScreen() {
         icon="send"
         label={t(errorText ? 'common.retry' : 'traffic.form.submit')}
         isBusy={isSubmitting}
-        onPress={submitForm}
+        onPress={handleSubmit}
       />
     </>
   );
   return (
-    <DetailLayout title={t('traffic.form.title')} footer={footer}>
+    <DetailLayout title={t('traffic.form.title')} footer={footer} scrollRef={scrollRef}>
       <NoticeBanner tone="primary" text={t('traffic.form.safety')} />
       <ChoiceTileField
         control={form.control}
