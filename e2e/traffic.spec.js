@@ -94,3 +94,20 @@ test('the camera still reloads after 60 s and on return, but not in the backgrou
 
   expect(new Set(stillUrls).size).toBe(3);
 });
+
+test('a guest filters along a route entered as start and destination', async ({ page }) => {
+  async function chooseLocation(endName, town) {
+    await page.getByRole('button', { name: endName }).click();
+    await page.getByRole('searchbox').fill(town);
+    await page.getByRole('button', { name: town }).first().click();
+  }
+  await openApp(page, { path: 'traffic' });
+  await page.getByRole('switch').click();
+  await page.getByRole('button', { name: 'Choose a route' }).click();
+  await chooseLocation(/^Start/, 'Baden');
+  await chooseLocation(/^Destination/, 'Graz');
+
+  await page.getByRole('button', { name: 'Show reports' }).click();
+
+  await expect(page.getByRole('button', { name: /^A2 .* after \d+/ }).first()).toBeVisible();
+});
