@@ -32,10 +32,11 @@ export default function CameraViewScreen({ route }) {
   const showOnMap = () => openMap('cameras', { lat: camera.lat, lng: camera.lng });
   return (
     <DetailLayout
+      key={camera.id}
       title={camera.name}
       footer={<ActionButton icon="map-outline" label={t('traffic.showOnMap')} onPress={showOnMap} />}
     >
-      <CameraStill key={camera.id} camera={camera} />
+      <CameraStill camera={camera} />
       <ThemedText variant="secondary" color="onSurfaceVariant">
         {t('traffic.camera.reloadHint')}
       </ThemedText>
