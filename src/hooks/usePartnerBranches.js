@@ -20,5 +20,6 @@ export default function usePartnerBranches() {
     () => filterBranches(t, allBranches, { categoryKey: filters.categoryKey, searchText }),
     [t, allBranches, filters.categoryKey, searchText],
   );
-  return { query, branches, isSearching: searchText !== '' };
+  // A stored response covers the whole country too, so it can tell that nothing matches.
+  return { query: { ...query, isCurrent: true }, branches, isSearching: searchText !== '' };
 }
