@@ -33,5 +33,6 @@ function SnapshotMarker({ position, anchor = CENTER_ANCHOR, zIndex, accessibilit
 
 /** `contentKey` changes whenever the child looks different; the marker is then drawn anew. */
 export default function GoogleMapMarker({ contentKey, ...props }) {
-  return <SnapshotMarker key={contentKey} {...props} />;
+  // Android reads zIndex only when it creates the marker.
+  return <SnapshotMarker key={`${contentKey} ${props.zIndex}`} {...props} />;
 }

@@ -5,7 +5,7 @@ import { toLatLng, toLatLngList } from './coordinates';
 // Pixels on Android, metres on iOS.
 const DASH_PATTERN = [12, 10];
 
-export function GoogleMapPolyline({ coordinates, color, width, isDashed, onPress }) {
+export function GoogleMapPolyline({ coordinates, color, width, isDashed, zIndex, onPress }) {
   const points = useMemo(() => toLatLngList(coordinates), [coordinates]);
   return (
     <Polyline
@@ -13,14 +13,15 @@ export function GoogleMapPolyline({ coordinates, color, width, isDashed, onPress
       strokeColor={color}
       strokeWidth={width}
       lineDashPattern={isDashed ? DASH_PATTERN : undefined}
+      zIndex={zIndex}
       tappable={Boolean(onPress)}
       onPress={() => onPress?.()}
     />
   );
 }
 
-/** `rings` are the coordinates of a GeoJSON Polygon: the outline, then the holes. */
-export function GoogleMapPolygon({ rings, fillColor, strokeColor, onPress }) {
+/** `rings` are the coordinates of a GeoJSON Polygon: the outline, then the holes. Android ignores a polygon's `zIndex`. */
+export function GoogleMapPolygon({ rings, fillColor, strokeColor, zIndex, onPress }) {
   const { outline, holes } = useMemo(
     () => ({ outline: toLatLngList(rings[0]), holes: rings.slice(1).map(toLatLngList) }),
     [rings],
@@ -32,6 +33,7 @@ export function GoogleMapPolygon({ rings, fillColor, strokeColor, onPress }) {
       fillColor={fillColor}
       strokeColor={strokeColor}
       strokeWidth={1.5}
+      zIndex={zIndex}
       tappable={Boolean(onPress)}
       onPress={() => onPress?.()}
     />
