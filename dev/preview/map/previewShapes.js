@@ -5,7 +5,7 @@ import { PreviewMapContext } from './mapContext';
 const CIRCLE_POINT_COUNT = 48;
 
 /** Keeps one GeoJSON source with its `layers` on the map. */
-function useShape({ type, coordinates, layers, onPress }) {
+function useShape({ type, coordinates, layers, zIndex = 0, onPress }) {
   const map = useContext(PreviewMapContext);
   const sourceId = useId();
   const serializedLayers = JSON.stringify(layers);
@@ -17,9 +17,11 @@ function useShape({ type, coordinates, layers, onPress }) {
       ...layer,
       id: sourceId + layer.type,
       source: sourceId,
+      metadata: { zIndex },
     }));
     map.addSource(sourceId, { type: 'geojson', data: { type, coordinates } });
-    shapeLayers.forEach(layer => map.addLayer(layer));
+    const nextLayerId = map.getLayersOrder().find(id => map.getLayer(id).metadata?.zIndex > zIndex);
+    shapeLayers.forEach(layer => map.addLayer(layer, nextLayerId));
     if (isPressable) {
       map.shapePressHandlers.set(sourceId, () => handlePress());
     }
@@ -30,22 +32,22 @@ function useShape({ type, coordinates, layers, onPress }) {
         map.removeSource(sourceId);
       }
     };
-  }, [map, sourceId, type, coordinates, serializedLayers, isPressable]);
+  }, [map, sourceId, type, coordinates, serializedLayers, zIndex, isPressable]);
 }
 
-export function MapPolyline({ coordinates, color, width, isDashed, onPress }) {
+export function MapPolyline({ coordinates, color, width, isDashed, zIndex, onPress }) {
   const paint = { 'line-color': color, 'line-width': width, ...(isDashed && { 'line-dasharray': [0.2, 2] }) };
   const layout = { 'line-cap': 'round', 'line-join': 'round' };
-  useShape({ type: 'LineString', coordinates, layers: [{ type: 'line', paint, layout }], onPress });
+  useShape({ type: 'LineString', coordinates, layers: [{ type: 'line', paint, layout }], zIndex, onPress });
   return null;
 }
 
-export function MapPolygon({ rings, fillColor, strokeColor, onPress }) {
+export function MapPolygon({ rings, fillColor, strokeColor, zIndex, onPress }) {
   const layers = [
     { type: 'fill', paint: { 'fill-color': fillColor } },
     { type: 'line', paint: { 'line-color': strokeColor, 'line-width': 1.5 } },
   ];
-  useShape({ type: 'Polygon', coordinates: rings, layers, onPress });
+  useShape({ type: 'Polygon', coordinates: rings, layers, zIndex, onPress });
   return null;
 }
 
