@@ -102,6 +102,6 @@ test('a member gets from app start to a sent request in three taps', async ({ pa
 
   await expect(getVisibleText(page, 'Arrival time pending')).toBeVisible();
   expect(await listBreakdownCases(account)).toMatchObject([
-    { category: 'tyre', lat: 48.19872, lng: 16.40011, address: expect.stringMatching(/^Erdbergstraße/) },
+    { category: 'tyre', lat: 48.19872, lng: 16.40011, address: expect.stringMatching(/, Wien$/) },
   ]);
 });

@@ -12,7 +12,7 @@ import IconMarker from '../map/IconMarker';
 import PinMarker from '../map/PinMarker';
 
 const STREET_ZOOM = 15;
-const MIN_MAP_HEIGHT = 170;
+const MIN_MAP_HEIGHT = 240;
 const PREFERRED_PANEL_HEIGHT = 500;
 
 /** A map of the member's `position` and the patrol, above a scrolling panel with `children`. */

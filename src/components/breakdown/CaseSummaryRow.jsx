@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import useCaseTexts from '../../hooks/useCaseTexts';
 import { CATEGORY_ICONS } from '../../utils/breakdownRequest';
 import { isAwaitingPatrol } from '../../utils/breakdownStatus';
-import { joinDetails } from '../../utils/text';
 import IconAction from '../common/IconAction';
 import ListRow from '../common/ListRow';
 
@@ -15,7 +14,7 @@ export default function CaseSummaryRow({ breakdownCase }) {
     <ListRow
       icon={CATEGORY_ICONS[breakdownCase.category]}
       title={getProblemText(breakdownCase)}
-      subtitle={joinDetails(getLocationText(breakdownCase), getReferenceText(breakdownCase))}
+      subtitle={`${getLocationText(breakdownCase)}\n${getReferenceText(breakdownCase)}`}
       action={
         isAwaitingPatrol(breakdownCase) && (
           <IconAction
