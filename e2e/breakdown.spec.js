@@ -95,7 +95,9 @@ test('a member gets from app start to a sent request in three taps', async ({ pa
   const account = await createAccount('member');
   await openApp(page, { account });
 
-  await getButton(page, /breakdown/i).click();
+  await getButton(page, /breakdown/i)
+    .first()
+    .click();
   await expect(getVisibleText(page, 'Škoda Octavia')).toBeVisible();
   await page.getByRole('radio', { name: 'Tyre' }).click();
   await getButton(page, 'Request help').click();

@@ -94,6 +94,26 @@ describe('form', () => {
     expect(await screen.findByRole('button', { name: 'Help abroad' })).toBeOnTheScreen();
   });
 
+  it('keeps the entries while a vehicle is added, and chooses that vehicle', async () => {
+    const { api } = await openForm();
+    const fabia = { ...OCTAVIA, id: 'vehicle-2', model: 'Fabia' };
+    await pressControl('Tyre', 'radio');
+    await pressControl('Škoda Octavia');
+    await pressControl('Add a vehicle');
+    await enterText('Number plate', fabia.plate);
+    await enterText('Make', fabia.make);
+    await enterText('Model', fabia.model);
+    await pressControl('Diesel', 'radio');
+    api.setResponse('POST /me/vehicles', fabia, 201);
+    api.setResponse('GET /me/vehicles', { items: [OCTAVIA, fabia] });
+    await pressControl('Save');
+
+    await pressControl('Request help');
+
+    await screen.findByText('Arrival time pending');
+    expect(listSentBodies(api)).toMatchObject([{ category: 'tyre', vehicleId: 'vehicle-2' }]);
+  });
+
   it('asks which of two vehicles has broken down', async () => {
     const vehicles = { items: [OCTAVIA, { ...OCTAVIA, id: 'vehicle-2', model: 'Fabia' }] };
     await openForm({ responses: { 'GET /me/vehicles': vehicles } });
