@@ -102,6 +102,21 @@ describe('station detail', () => {
     expect(row.getByText('1 h ago')).toBeOnTheScreen();
   });
 
+  it("expands to the week's hours, with the holiday", async () => {
+    const days = [
+      { date: '2027-01-05', isHoliday: false, intervals: [{ from: '06:00', to: '22:00', isUnknown: false }] },
+      { date: '2027-01-06', isHoliday: true, intervals: [] },
+    ];
+    await renderStation({
+      station: createStation({ hours: { isOpen: true, nextChangeAt: getInstantInHours(1), days } }),
+    });
+
+    await pressControl(/Open until/);
+
+    expect(screen.getByText('06:00–22:00')).toBeOnTheScreen();
+    expect(screen.getByText('Wed · Public holiday')).toBeOnTheScreen();
+  });
+
   it('does not claim a stored opening state after its next change', async () => {
     const hours = { isOpen: true, nextChangeAt: getInstantInHours(-1), days: [] };
 

@@ -13,7 +13,7 @@ import PriceText from './PriceText';
 const LOOKS = {
   best: { color: 'surface', background: 'success', border: 'success' },
   ranked: { color: 'onPrimary', background: 'primary', border: 'primary' },
-  plain: { color: 'onSurface', background: 'surface', border: 'outlineVariant' },
+  plain: { color: 'onSurface', background: 'surface', border: 'outline' },
   muted: { color: 'onSurfaceVariant', background: 'outlineVariant', border: 'surface' },
 };
 // Above the unranked pills: a better rank covers a worse one, and the selection covers all.
