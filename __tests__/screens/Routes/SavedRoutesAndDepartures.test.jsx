@@ -41,6 +41,14 @@ describe('saved routes', () => {
     expect(await screen.findByText('Please sign in')).toBeOnTheScreen();
   });
 
+  it('leads from the empty list to the planner', async () => {
+    await renderApp({ role: 'member', path: 'saved-routes', responses: ROUTE_RESPONSES });
+
+    await pressControl('Plan a route');
+
+    expect(await screen.findByRole('button', { name: 'Destination: Where to?' })).toBeOnTheScreen();
+  });
+
   it('renames a route', async () => {
     const { api } = await openSavedRoute();
     const renamedRoute = { ...SAVED_ROUTE, name: 'Zoo' };
