@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { chargerHandler } from '../src/importers/osm/chargers.js';
-import { findNearestCharger } from '../src/services/charger.service.js';
+import { findNearestCharger } from '../src/services/chargingPoint.service.js';
 import { parseConnectorList } from '../src/utils/connectors.js';
 import { createTestContext } from './support/testContext.js';
 

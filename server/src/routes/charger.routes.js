@@ -1,5 +1,5 @@
 import { listChargersInBounds } from '../repositories/charger.repository.js';
-import { getChargerDetail } from '../services/charger.service.js';
+import { getChargerDetail } from '../services/chargingPoint.service.js';
 import { parseBounds } from '../utils/geometry.js';
 
 export function registerChargerRoutes(app, context) {
