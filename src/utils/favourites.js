@@ -1,5 +1,13 @@
 export const MAX_FAVOURITE_COUNT = 200;
 
+export const TARGET_ICONS = {
+  station: 'gas-station',
+  garage: 'parking',
+  charger: 'ev-station',
+  partner: 'tag-heart',
+  route: 'directions',
+};
+
 export function isSameTarget(first, second) {
   return first.targetType === second.targetType && first.targetId === second.targetId;
 }

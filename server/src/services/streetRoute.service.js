@@ -97,3 +97,15 @@ export async function listWalkingTimes(context, { from, targets }) {
       : null;
   });
 }
+
+/** The `route` of findStreetRoute by car. Throws the API's error where there is none. */
+export async function getCarRoute(context, { from, to }) {
+  const { status, route } = await findStreetRoute(context, { mode: 'car', from, to });
+  if (status === 'no_data') {
+    throw new UnavailableError('routing_unavailable', 'No street data is available for routing');
+  }
+  if (status !== 'ok') {
+    throw new InvalidFieldError('route', status, `No car route between the two positions (${status})`);
+  }
+  return route;
+}

@@ -4,7 +4,7 @@ import { findLatestFlowTime, listFlowSegments } from '../repositories/trafficFlo
 import { getBoundsAround, getDistanceMeters } from '../utils/geometry.js';
 import { projectOntoSection, splitIntoSections } from '../utils/routeCorridor.js';
 import { readLineCoordinates } from '../utils/trafficLine.js';
-import { findStreetRoute } from './streetRoute.service.js';
+import { getCarRoute } from './streetRoute.service.js';
 
 const CORRIDOR_WIDTH_METERS = 1000;
 const NEARBY_RADIUS_METERS = 25_000;
@@ -83,13 +83,7 @@ export function listTrafficEventsAlongLine({ database, clock }, coordinates) {
 }
 
 export async function listTrafficEventsAlongRoute(context, { from, to }) {
-  const { status, route } = await findStreetRoute(context, { mode: 'car', from, to });
-  if (status === 'no_data') {
-    throw new UnavailableError('routing_unavailable', 'No street data is available for routing');
-  }
-  if (status !== 'ok') {
-    throw new InvalidFieldError('route', status, `No car route between the two positions (${status})`);
-  }
+  const route = await getCarRoute(context, { from, to });
   return listTrafficEventsAlongLine(context, route.coordinates);
 }
 

@@ -7,14 +7,7 @@ import FavouriteStar from '../../components/favourites/FavouriteStar';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useFavouriteSummaries from '../../hooks/useFavouriteSummaries';
 import useOpenFavourite from '../../hooks/useOpenFavourite';
-
-const TARGET_ICONS = {
-  station: 'gas-station',
-  garage: 'parking',
-  charger: 'ev-station',
-  partner: 'tag-heart',
-  route: 'directions',
-};
+import { TARGET_ICONS } from '../../utils/favourites';
 
 export default function FavouritesScreen({ navigation }) {
   const { t } = useTranslation();

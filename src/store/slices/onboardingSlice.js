@@ -1,3 +1,14 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export default createSlice({ name: 'onboarding', initialState: {}, reducers: {} });
+const onboardingSlice = createSlice({
+  name: 'onboarding',
+  initialState: { isCompleted: false },
+  reducers: {
+    onboardingCompleted: state => ({ ...state, isCompleted: true }),
+  },
+  selectors: { selectIsOnboardingCompleted: state => state.isCompleted },
+});
+
+export const { onboardingCompleted } = onboardingSlice.actions;
+export const { selectIsOnboardingCompleted } = onboardingSlice.selectors;
+export default onboardingSlice;

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../config/theme';
+import useFormatters from '../../hooks/useFormatters';
+import useNow from '../../hooks/useNow';
+import usePriceAge from '../../hooks/usePriceAge';
+import { resolveIsOpen } from '../../utils/openingState';
+import { joinDetails } from '../../utils/text';
+import PriceChart from '../fuel/PriceChart';
+import PriceText from '../fuel/PriceText';
+import HeaderTag from './HeaderTag';
+import KeyCardFrame from './KeyCardFrame';
+
+const CENTS_PER_EURO = 100;
+
+/** The saving against the average. In a stored response, the price may have aged or the station closed since. */
+function StationTag({ station }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const { isStale, ageText } = usePriceAge(station.price);
+  const isClosed = resolveIsOpen(station, useNow()) === false;
+  if (isStale || isClosed) {
+    return <HeaderTag tone="warning" label={isStale ? ageText : t('fuel.hours.closed')} />;
+  }
+  if (station.differenceToAverageEur >= 0) {
+    return null;
+  }
+  const cents = formatNumber(-station.differenceToAverageEur * CENTS_PER_EURO, 1);
+  return <HeaderTag tone="success" icon="arrow-down" label={t('overview.belowAverage', { cents })} />;
+}
+
+/** `station` is a RecommendedFuelStation. */
+export default function CheapestFuelCard({ station, distanceText }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: stationId, name, price, priceHistory } = station;
+  const aside = (
+    <View style={styles.aside}>
+      <View>
+        <StationTag station={station} />
+      </View>
+      {priceHistory.length > 0 && (
+        <PriceChart history={priceHistory} height={38} color="onHeaderVariant" dotColor="onHeader" style={styles.chart} />
+      )}
+    </View>
+  );
+  return (
+    <KeyCardFrame
+      title={t(`overview.cheapest.${price.fuelType}`)}
+      footnote={joinDetails(name, distanceText)}
+      aside={aside}
+      onPress={() => navigation.navigate('FuelStation', { stationId, fuelType: price.fuelType })}
+    >
+      <PriceText price={price} variant="figure" color="onHeader" hasUnit />
+    </KeyCardFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  aside: { alignItems: 'flex-end', gap: SPACING.sm },
+  chart: { width: 108 },
+});

@@ -1,0 +1,45 @@
+import useFavouriteSummaries from '../../hooks/useFavouriteSummaries';
+import useOverview from '../../hooks/useOverview';
+import OpenCaseCard from '../breakdown/OpenCaseCard';
+import OfflineBanner from '../common/OfflineBanner';
+import TabLayout from '../layout/TabLayout';
+import AreaShortcuts from './AreaShortcuts';
+import FavouritesSection from './FavouritesSection';
+import GreetingRow from './GreetingRow';
+import HelpRequestButton from './HelpRequestButton';
+import KeyCard from './KeyCard';
+import LocationNotice from './LocationNotice';
+import NearbySection from './NearbySection';
+
+/** `location` is a result of `useCurrentPosition`. */
+export default function OverviewContent({ location }) {
+  const overview = useOverview(location);
+  const { favourites, query: favouritesQuery } = useFavouriteSummaries();
+  const isFirstFixPending = !overview.origin && (location.permission === 'unknown' || location.isLocating);
+  const hasNearbyCards = Boolean(overview.origin) || isFirstFixPending;
+
+  function refreshAll() {
+    location.locate();
+    return Promise.all([overview.query.refetch(), favouritesQuery.refetch()]);
+  }
+
+  const header = (
+    <>
+      <GreetingRow origin={overview.origin} localityName={overview.localityName} />
+      <OpenCaseCard />
+      {hasNearbyCards && <KeyCard overview={overview} />}
+      <HelpRequestButton />
+    </>
+  );
+  const bannerQuery = overview.query.data ? overview.query : favouritesQuery;
+
+  return (
+    <TabLayout header={header} onRefresh={refreshAll}>
+      <OfflineBanner query={{ ...bannerQuery, refetch: refreshAll }} />
+      <LocationNotice location={location} isCompact={hasNearbyCards} />
+      {hasNearbyCards && <NearbySection overview={overview} />}
+      <FavouritesSection favourites={favourites} />
+      <AreaShortcuts />
+    </TabLayout>
+  );
+}
