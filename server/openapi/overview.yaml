@@ -7,7 +7,12 @@ paths:
       parameters:
         - { $ref: '#/components/parameters/Lat' }
         - { $ref: '#/components/parameters/Lng' }
-        - { name: fuel, in: query, description: Default diesel., schema: { $ref: '#/components/schemas/FuelType' } }
+        - {
+            name: fuel,
+            in: query,
+            description: Default diesel.,
+            schema: { $ref: '#/components/schemas/FuelType' },
+          }
       responses:
         '200':
           description: The overview, also when some of its fields failed to load.
@@ -23,14 +28,31 @@ paths:
         with the field code no_route or outside_area; a server without street data answers 503 routing_unavailable.
       security: []
       parameters:
-        - { name: from, in: query, required: true, explode: false, schema: { $ref: '#/components/schemas/LatLng' } }
-        - { name: to, in: query, required: true, explode: false, schema: { $ref: '#/components/schemas/LatLng' } }
+        - {
+            name: from,
+            in: query,
+            required: true,
+            explode: false,
+            schema: { $ref: '#/components/schemas/LatLng' },
+          }
+        - {
+            name: to,
+            in: query,
+            required: true,
+            explode: false,
+            schema: { $ref: '#/components/schemas/LatLng' },
+          }
         - name: departAt
           in: query
           description: Default now.
           allowReserved: true
           schema: { $ref: '#/components/schemas/Instant' }
-        - { name: fuel, in: query, description: Default diesel., schema: { $ref: '#/components/schemas/FuelType' } }
+        - {
+            name: fuel,
+            in: query,
+            description: Default diesel.,
+            schema: { $ref: '#/components/schemas/FuelType' },
+          }
       responses:
         '200':
           description: Traffic, fuel and parking for the time of the drive.
@@ -50,7 +72,8 @@ schemas:
         properties:
           lat: { $ref: '#/components/schemas/Latitude' }
           lng: { $ref: '#/components/schemas/Longitude' }
-      locality: { type: string, nullable: true, description: 'Town and district, such as "Wien, Landstraße".' }
+      locality:
+        { type: string, nullable: true, description: 'Town and district, such as "Wien, Landstraße".' }
       fuelStation:
         description: The cheapest station within 10 km that is open and has a fresh price.
         anyOf:

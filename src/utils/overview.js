@@ -19,7 +19,8 @@ export function resolveResponseOrigin(origin, overview) {
 }
 
 export function isElectricDriver({ preferredFuel, vehicles }) {
-  const hasOnlyElectricCars = vehicles.length > 0 && vehicles.every(({ fuelType }) => fuelType === 'electric');
+  const hasOnlyElectricCars =
+    vehicles.length > 0 && vehicles.every(({ fuelType }) => fuelType === 'electric');
   return preferredFuel === 'electric' || hasOnlyElectricCars;
 }
 
@@ -29,6 +30,11 @@ export function getDayPeriod(hour) {
     return 'evening';
   }
   return hour < 11 ? 'morning' : 'day';
+}
+
+/** The first word that is no abbreviated title, such as "Dr." or "Mag.". */
+export function getFirstName(displayName) {
+  return displayName.split(/\s+/).find(word => !word.includes('.'));
 }
 
 /** The percentage with which a benefit's free text begins, such as "20 % Rabatt", or null. */

@@ -1,4 +1,4 @@
-import { findNearestCharger } from './charger.service.js';
+import { findNearestCharger } from './chargingPoint.service.js';
 import { findRecommendedStation } from './fuelRanking.service.js';
 import { findNearestGarage } from './garage.service.js';
 import { describePosition } from './geocode.service.js';
@@ -28,7 +28,8 @@ export function getOverview(context, { position, fuelType }) {
     charger: loadField('charger', () => findNearestCharger(context, position)),
     garage: loadField('garage', () => findNearestGarage(context, position)),
     trafficEvents: loadField('trafficEvents', () => listTrafficEventsNear(context, position)) ?? [],
-    partners: loadField('partners', () => listNearbyBranches(context, { position, limit: PARTNER_COUNT })) ?? [],
+    partners:
+      loadField('partners', () => listNearbyBranches(context, { position, limit: PARTNER_COUNT })) ?? [],
     failedFields,
   };
 }

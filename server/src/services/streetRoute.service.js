@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { UnavailableError } from '../errors.js';
+import { InvalidFieldError, UnavailableError } from '../errors.js';
 import { createStreetResourceCache } from '../routing/streets/streetData.js';
 import { StreetRoute } from '../routing/streets/streetRoute.js';
 import { createValhallaConfig, loadValhalla } from '../routing/streets/valhalla.js';

@@ -1,4 +1,4 @@
-import { InvalidFieldError, NotFoundError, UnavailableError } from '../errors.js';
+import { NotFoundError } from '../errors.js';
 import { findTrafficEventRow, listTrafficEventRows } from '../repositories/trafficEvent.repository.js';
 import { findLatestFlowTime, listFlowSegments } from '../repositories/trafficFlow.repository.js';
 import { getBoundsAround, getDistanceMeters } from '../utils/geometry.js';

@@ -19,9 +19,9 @@ function StationTag({ station }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { isStale, ageText } = usePriceAge(station.price);
-  const isClosed = resolveIsOpen(station, useNow()) === false;
-  if (isStale || isClosed) {
-    return <HeaderTag tone="warning" label={isStale ? ageText : t('fuel.hours.closed')} />;
+  const isOpen = resolveIsOpen(station, useNow());
+  if (isStale || !isOpen) {
+    return <HeaderTag tone="warning" label={isStale ? ageText : t('overview.mayBeClosed')} />;
   }
   if (station.differenceToAverageEur >= 0) {
     return null;
@@ -41,7 +41,13 @@ export default function CheapestFuelCard({ station, distanceText }) {
         <StationTag station={station} />
       </View>
       {priceHistory.length > 0 && (
-        <PriceChart history={priceHistory} height={38} color="onHeaderVariant" dotColor="onHeader" style={styles.chart} />
+        <PriceChart
+          history={priceHistory}
+          height={38}
+          color="onHeaderVariant"
+          dotColor="onHeader"
+          style={styles.chart}
+        />
       )}
     </View>
   );

@@ -15,7 +15,11 @@ const MAX_LARGE_TEXT_LENGTH = 12;
 
 function FigureText({ text }) {
   return (
-    <ThemedText variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'label' : 'screenTitle'} isBold numberOfLines={3}>
+    <ThemedText
+      variant={text.length > MAX_LARGE_TEXT_LENGTH ? 'label' : 'screenTitle'}
+      isBold
+      numberOfLines={3}
+    >
       {text}
     </ThemedText>
   );
@@ -84,5 +88,9 @@ const FIGURE_COMPONENTS = {
 export default function FavouriteFigure({ favourite: { targetType, summary } }) {
   const { t } = useTranslation();
   const Figure = FIGURE_COMPONENTS[targetType];
-  return summary ? <Figure summary={summary} /> : <FigureNote text={t(`account.favourites.types.${targetType}`)} />;
+  return summary ? (
+    <Figure summary={summary} />
+  ) : (
+    <FigureNote text={t(`account.favourites.types.${targetType}`)} />
+  );
 }

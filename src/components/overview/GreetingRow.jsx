@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import useNow from '../../hooks/useNow';
 import useProfile from '../../hooks/useProfile';
-import { getDayPeriod } from '../../utils/overview';
+import { getDayPeriod, getFirstName } from '../../utils/overview';
 import { joinDetails } from '../../utils/text';
 import IconAction from '../common/IconAction';
 import ThemedIcon from '../common/ThemedIcon';
@@ -17,6 +17,7 @@ export default function GreetingRow({ origin, localityName }) {
   const navigation = useNavigation();
   const { data: profile } = useProfile();
   const greeting = t(`overview.greetings.${getDayPeriod(new Date(useNow()).getHours())}`);
+  const firstName = profile && getFirstName(profile.displayName);
   const source = origin?.source ?? 'none';
   const sourceText = t(`overview.sources.${source}`);
 
@@ -30,7 +31,7 @@ export default function GreetingRow({ origin, localityName }) {
           </ThemedText>
         </View>
         <ThemedText role="heading" variant="tabTitle" color="onHeader">
-          {profile?.firstName ? `${greeting}, ${profile.firstName}` : greeting}
+          {firstName ? `${greeting}, ${firstName}` : greeting}
         </ThemedText>
       </View>
       <IconAction

@@ -25,7 +25,9 @@ export default function KeyCard({ overview }) {
   const isElectric = isElectricDriver({ preferredFuel, vehicles: useOwnVehicles().data?.items ?? [] });
   const { data, error } = overview.query;
   const fieldName = isElectric ? 'charger' : 'fuelStation';
-  const title = t(isElectric ? 'overview.nearestCharger' : `overview.cheapest.${getPricedFuelType(preferredFuel)}`);
+  const title = t(
+    isElectric ? 'overview.nearestCharger' : `overview.cheapest.${getPricedFuelType(preferredFuel)}`,
+  );
 
   if (!data && !error) {
     return (

@@ -23,7 +23,10 @@ export function NearbyEventRow({ event }) {
       icon={icon}
       tone={tone}
       title={event.roadRef ? t('overview.eventOnRoad', { name, road: event.roadRef }) : name}
-      subtitle={joinDetails(direction, t('traffic.event.away', { distance: formatDistance(event.distanceMeters) }))}
+      subtitle={joinDetails(
+        direction,
+        t('traffic.event.away', { distance: formatDistance(event.distanceMeters) }),
+      )}
       trailing={delay ? <StatusTag tone="error" label={delay} /> : undefined}
       onPress={() => navigation.navigate('TrafficEvent', { eventId: event.id })}
     />

@@ -55,7 +55,9 @@ export default function NearbySection({ overview }) {
   const { t } = useTranslation();
   const { query, origin, localityName } = overview;
   const isCurrentPosition = !origin || origin.source === 'current';
-  const areaTitle = localityName ? t('overview.around', { name: localityName }) : t('overview.sources.lastKnown');
+  const areaTitle = localityName
+    ? t('overview.around', { name: localityName })
+    : t('overview.sources.lastKnown');
   return (
     <>
       <SectionTitle>{isCurrentPosition ? t('overview.nearby') : areaTitle}</SectionTitle>

@@ -14,7 +14,11 @@ export default function NearestChargerCard({ charger, distanceText }) {
   const { title, powerText, connectorText } = useChargerTexts(charger);
   const powerTag = powerText && (
     <View>
-      <HeaderTag icon="lightning-bolt" tone={isFastCharger(charger) ? 'success' : 'primary'} label={powerText} />
+      <HeaderTag
+        icon="lightning-bolt"
+        tone={isFastCharger(charger) ? 'success' : 'primary'}
+        label={powerText}
+      />
     </View>
   );
   return (

@@ -59,7 +59,11 @@ export default function WelcomeContent({ location }) {
       </RowGroup>
       <View>
         <ActionButton icon="map-marker" label={t('common.location.allow')} onPress={allowLocation} />
-        <ActionButton variant="text" label={t('overview.welcome.skip')} onPress={() => dispatch(onboardingCompleted())} />
+        <ActionButton
+          variant="text"
+          label={t('overview.welcome.skip')}
+          onPress={() => dispatch(onboardingCompleted())}
+        />
       </View>
     </TabLayout>
   );

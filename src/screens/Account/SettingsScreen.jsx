@@ -35,7 +35,7 @@ export default function SettingsScreen() {
       <RowGroup>
         <SettingChoice
           label={t('account.settings.preferredFuel')}
-          values={PRICED_FUEL_TYPES}
+          values={[...PRICED_FUEL_TYPES, 'electric']}
           getLabel={value => t(`common.fuelTypes.${value}`)}
           {...bindSetting('preferredFuel')}
         />

@@ -8,5 +8,9 @@ import { selectIsOnboardingCompleted } from '../../store/slices/onboardingSlice'
 export default function OverviewScreen() {
   const location = useCurrentPosition();
   const isOnboardingCompleted = useSelector(selectIsOnboardingCompleted);
-  return isOnboardingCompleted ? <OverviewContent location={location} /> : <WelcomeContent location={location} />;
+  return isOnboardingCompleted ? (
+    <OverviewContent location={location} />
+  ) : (
+    <WelcomeContent location={location} />
+  );
 }

@@ -1,0 +1,46 @@
+const { createAccount } = require('../support/fixtures');
+const { addFavourites } = require('../support/overview');
+const { captureFlow } = require('../support/screenCapture');
+
+const NO_PERMISSION = { permissions: { location: 'denied' } };
+const HOME = { lat: 47.0707, lng: 15.4395, label: 'Hauptplatz, Graz' };
+
+captureFlow('welcome', async ({ open, capture }) => {
+  await open({ device: NO_PERMISSION, storedState: { onboarding: { isCompleted: false } } });
+  await capture('overview-welcome');
+});
+
+captureFlow('overview of a member', async ({ page, t, open, capture }) => {
+  const account = await createAccount('member');
+  await addFavourites(account);
+  await open({ account });
+  await page.getByRole('button', { name: /Zur Arbeit \d+\smin/ }).waitFor();
+  await capture('overview-member');
+
+  await page.getByRole('button', { name: t('overview.shortcuts.zones') }).scrollIntoViewIfNeeded();
+  await capture('overview-favourites');
+});
+
+captureFlow('overview for an electric car', async ({ page, open, capture }) => {
+  await open({ storedState: { settings: { preferredFuel: 'electric' } } });
+  await page.getByText(/kW/).waitFor();
+  await capture('overview-electric');
+});
+
+captureFlow('overview without location permission', async ({ page, t, open, capture }) => {
+  await open({ device: NO_PERMISSION });
+  await page.getByText(t('common.location.askTitle')).waitFor();
+  await capture('overview-no-permission');
+});
+
+captureFlow('overview around the home location', async ({ page, open, capture }) => {
+  await open({ device: NO_PERMISSION, storedState: { settings: { homeLocation: HOME } } });
+  await page.getByText('€/l').waitFor();
+  await capture('overview-home');
+});
+
+captureFlow('overview offline at the first start', async ({ page, t, open, capture }) => {
+  await open({ device: { network: 'offline' } });
+  await page.getByText(t('common.errorTitles.offline')).waitFor();
+  await capture('overview-offline');
+});
