@@ -12,6 +12,16 @@ export default defineConfig({
           name: 'unit',
           include: ['tests/**/*.test.js'],
           exclude: ['tests/real-data/**'],
+          provide: { killCount: 3, fuzzRunCount: 20 },
+        },
+      },
+      {
+        test: {
+          ...sharedOptions,
+          name: 'faults',
+          include: ['tests/faults/{serverKill,malformedInput,damagedFiles}.test.js'],
+          testTimeout: 900_000,
+          provide: { killCount: 50, fuzzRunCount: 300 },
         },
       },
       { test: { ...sharedOptions, name: 'real-data', include: ['tests/real-data/**/*.test.js'] } },

@@ -3,8 +3,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { DATABASE_FILE_NAME, MIGRATIONS_DIRECTORY, openDatabase } from '../src/config/database.js';
+import { listDataEntries } from '../src/config/dataDirectory.js';
 import { listImportSources } from '../src/repositories/importRun.repository.js';
-import { loadSamples } from './sample/index.js';
 import { SAMPLE_SOURCE_PREFIX } from './sample/sampleImport.js';
 
 const MARKER_FILE_NAME = 'sample-data.json';
@@ -35,34 +35,36 @@ function hasOperatorImports(databasePath) {
 
 /**
  * Fills `config.dataDirectory` with sample data, or rebuilds outdated sample data.
- * Returns false, changing nothing, when the directory holds an operator's data.
+ * `loadSamples(context)` writes that data. Returns false, changing nothing, when the directory holds an operator's data.
  */
-export async function prepareSampleDirectory({ config, clock }) {
+export async function prepareSampleDirectory({ config, clock, loadSamples }) {
   const { dataDirectory } = config;
   const markerPath = path.join(dataDirectory, MARKER_FILE_NAME);
   const databasePath = path.join(dataDirectory, DATABASE_FILE_NAME);
   const marker = fs.existsSync(markerPath) ? JSON.parse(fs.readFileSync(markerPath, 'utf8')) : null;
-  if (fs.existsSync(databasePath) && (!marker || hasOperatorImports(databasePath))) {
+  const hasDatabase = fs.existsSync(databasePath);
+  const hasOperatorData = marker
+    ? hasDatabase && hasOperatorImports(databasePath)
+    : listDataEntries(dataDirectory).length > 0;
+  if (hasOperatorData) {
     return false;
   }
 
   const version = getSampleVersion(clock.now());
-  if (marker?.version === version && fs.existsSync(databasePath)) {
+  if (marker?.version === version && hasDatabase) {
     return true;
   }
 
   console.log(`Building sample data in ${dataDirectory}`);
   fs.mkdirSync(dataDirectory, { recursive: true });
-  // Files that were there before the first build are not ours to delete.
-  const foreignFileNames = marker?.foreignFileNames ?? fs.readdirSync(dataDirectory);
-  fs.readdirSync(dataDirectory)
-    .filter(fileName => !foreignFileNames.includes(fileName))
-    .forEach(fileName => fs.rmSync(path.join(dataDirectory, fileName), { recursive: true }));
+  for (const name of listDataEntries(dataDirectory)) {
+    fs.rmSync(path.join(dataDirectory, name), { recursive: true });
+  }
 
   const database = openDatabase(dataDirectory);
-  fs.writeFileSync(markerPath, JSON.stringify({ version: null, foreignFileNames }));
+  fs.writeFileSync(markerPath, JSON.stringify({ version: null }));
   await loadSamples({ config, database, clock });
   database.close();
-  fs.writeFileSync(markerPath, JSON.stringify({ version, foreignFileNames }));
+  fs.writeFileSync(markerPath, JSON.stringify({ version }));
   return true;
 }

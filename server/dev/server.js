@@ -10,6 +10,7 @@ import { startListener, stopOnSignal } from '../src/listener.js';
 import { runMain } from '../src/utils/runMain.js';
 import { createDevRouter } from './dev.routes.js';
 import { createMailbox } from './mailbox.js';
+import { loadSamples } from './sample/index.js';
 import { prepareSampleDirectory } from './sampleDirectory.js';
 import { startSimulator } from './simulator/index.js';
 
@@ -23,7 +24,7 @@ const DEV_ENVIRONMENT = {
 
 await runMain(async () => {
   const config = loadServerConfig({ ...DEV_ENVIRONMENT, ...process.env });
-  const hasSampleData = await prepareSampleDirectory({ config, clock: systemClock });
+  const hasSampleData = await prepareSampleDirectory({ config, clock: systemClock, loadSamples });
   const { app, context } = createApp({
     config,
     database: openDatabase(config.dataDirectory),

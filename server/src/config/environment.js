@@ -10,6 +10,7 @@ const storageSchema = object({
 });
 
 const serverSchema = storageSchema.shape({
+  HOST: string(),
   PORT: createIntegerSchema().min(0).max(65535).default(3000),
   TOKEN_SIGNING_SECRET: string().required().min(32),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema().min(1).default(3000),
@@ -45,6 +46,7 @@ export function loadServerConfig(environment) {
   const values = validateEnvironment(serverSchema, environment);
   return {
     dataDirectory: path.resolve(values.DATA_DIRECTORY),
+    host: values.HOST,
     port: values.PORT,
     tokenSigningSecret: values.TOKEN_SIGNING_SECRET,
     rateLimitPerMinute: values.RATE_LIMIT_PER_MINUTE,

@@ -1,6 +1,6 @@
 import { HttpError } from '../errors.js';
+import { isStorageFailure } from '../utils/storageFailure.js';
 
-const STORAGE_FAILURE_CODE = /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|READONLY|CANTOPEN)|ENOSPC)/;
 const CODE_BY_CLIENT_STATUS = {
   404: 'not_found',
   405: 'method_not_allowed',
@@ -27,7 +27,7 @@ function convertToHttpError(error) {
   if (error.status in CODE_BY_CLIENT_STATUS) {
     return new HttpError(error.status, CODE_BY_CLIENT_STATUS[error.status], error.message);
   }
-  if (STORAGE_FAILURE_CODE.test(error.code)) {
+  if (isStorageFailure(error)) {
     return new HttpError(503, 'storage_unavailable', `Storage is unavailable (${error.code})`);
   }
   return new HttpError(500, 'internal_error', 'Unexpected server error');

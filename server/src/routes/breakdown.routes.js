@@ -1,3 +1,4 @@
+import { createBreakdownRequestLimiter } from '../middlewares/requestLimits.js';
 import {
   listBreakdownCasesOfUser,
   listEndedBreakdownCases,
@@ -23,11 +24,15 @@ function registerMemberRoutes(app, context) {
     response.json({ items: listBreakdownCasesOfUser(context.database, user.id).map(convertToMemberView) });
   });
 
-  app.post('/breakdown', ({ user, headers, body }, response) => {
-    const idempotencyKey = headers['idempotency-key'];
-    const { breakdownCase, isCreated } = requestBreakdownHelp(context, { user, idempotencyKey, body });
-    response.status(isCreated ? 201 : 200).json(convertToMemberView(breakdownCase));
-  });
+  app.post(
+    '/breakdown',
+    createBreakdownRequestLimiter(context.config),
+    ({ user, headers, body }, response) => {
+      const idempotencyKey = headers['idempotency-key'];
+      const { breakdownCase, isCreated } = requestBreakdownHelp(context, { user, idempotencyKey, body });
+      response.status(isCreated ? 201 : 200).json(convertToMemberView(breakdownCase));
+    },
+  );
 
   app.get('/breakdown/:id', ({ user, params }, response) => {
     response.json(convertToMemberView(getOwnBreakdownCase(context, { caseId: params.id, userId: user.id })));

@@ -1,5 +1,5 @@
 import { createMailRequestLimiter } from '../middlewares/accountLimits.js';
-import { createSignInLimiter } from '../middlewares/requestLimits.js';
+import { createRefreshLimiter, createSignInLimiters } from '../middlewares/requestLimits.js';
 import {
   confirmPasswordReset,
   confirmSignUp,
@@ -11,11 +11,11 @@ import { endSession, refreshSession, signIn } from '../services/session.service.
 export function registerSessionRoutes(app, context) {
   const mailRequestLimiter = createMailRequestLimiter();
 
-  app.post('/auth/login', createSignInLimiter(), async (request, response) => {
+  app.post('/auth/login', createSignInLimiters(context.config), async (request, response) => {
     response.json(await signIn(context, request.body));
   });
 
-  app.post('/auth/refresh', (request, response) => {
+  app.post('/auth/refresh', createRefreshLimiter(context), (request, response) => {
     response.json(refreshSession(context, request.body.refreshToken));
   });
 

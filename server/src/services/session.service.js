@@ -18,6 +18,10 @@ const SESSION_LIFETIME_DAYS = 365;
 
 const hashToken = token => hash('sha256', token);
 
+export function findSessionByRefreshToken(database, refreshToken) {
+  return findSessionByTokenHash(database, hashToken(refreshToken));
+}
+
 function issueTokens(context, { sessionId, userId, parentTokenHash }) {
   const { database, clock } = context;
   const refreshToken = randomBytes(32).toString('base64url');
@@ -56,7 +60,7 @@ export function refreshSession(context, refreshToken) {
 }
 
 export function endSession({ database }, refreshToken) {
-  const session = findSessionByTokenHash(database, hashToken(refreshToken));
+  const session = findSessionByRefreshToken(database, refreshToken);
   if (session) {
     deleteSession(database, session.sessionId);
   }

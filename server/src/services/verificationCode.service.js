@@ -20,8 +20,13 @@ function hashCode(config, code) {
   return createHmac('sha256', config.tokenSigningSecret).update(`verification code ${code}`).digest('hex');
 }
 
-function storeCode({ config, database, clock }, { email, purpose, code }) {
+/** A code is kept for a day, because it counts towards the daily limit. */
+export function deleteExpiredCodes({ database, clock }) {
   deleteVerificationCodesBefore(database, dayjs(clock.now()).subtract(24, 'hour').toISOString());
+}
+
+function storeCode({ config, database, clock }, { email, purpose, code }) {
+  deleteExpiredCodes({ database, clock });
   if (listVerificationCodes(database, { email, purpose }).length >= MAX_CODES_PER_DAY) {
     throw new HttpError(
       429,

@@ -18,6 +18,17 @@ export function readStreetManifest(config) {
   return { ...manifest, directory: path.join(getRootDirectory(config), manifest.version) };
 }
 
+/** Copies the published version, if any, from one data directory to another. A running import is left out. */
+export function copyPublishedStreetData(sourceDirectory, targetDirectory) {
+  const manifest = readStreetManifest({ dataDirectory: sourceDirectory });
+  if (manifest) {
+    const { directory, ...storedFields } = manifest;
+    const rootDirectory = getRootDirectory({ dataDirectory: targetDirectory });
+    fs.cpSync(directory, path.join(rootDirectory, manifest.version), { recursive: true });
+    fs.writeFileSync(path.join(rootDirectory, MANIFEST_FILE_NAME), JSON.stringify(storedFields));
+  }
+}
+
 export function createBuildDirectory(config) {
   fs.mkdirSync(getRootDirectory(config), { recursive: true });
   return fs.mkdtempSync(path.join(getRootDirectory(config), BUILD_PREFIX));
