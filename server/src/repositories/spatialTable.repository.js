@@ -15,6 +15,18 @@ function convertToColumnName(propertyName) {
   return propertyName.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
+/** Changes with every write to `table`, by this process or another. */
+export function getLayerVersion(database, table) {
+  return getStatement(database, 'SELECT version FROM layer_versions WHERE table_name = ?').pluck().get(table);
+}
+
+function incrementLayerVersion(database, table) {
+  getStatement(
+    database,
+    'INSERT INTO layer_versions VALUES (?, 1) ON CONFLICT DO UPDATE SET version = version + 1',
+  ).run(table);
+}
+
 export function listSourceIds(database, table, source) {
   return getStatement(database, `SELECT id FROM ${table} WHERE source = ?`).pluck().all(source);
 }
@@ -47,6 +59,7 @@ export function upsertSpatialRow(database, table, { bounds, ...row }) {
     ...writtenRow,
     ...(bounds ?? { west: row.lng, east: row.lng, south: row.lat, north: row.lat }),
   });
+  incrementLayerVersion(database, table);
   return isNew ? 'added' : 'updated';
 }
 
@@ -56,6 +69,7 @@ export function deleteSpatialRow(database, table, id) {
     `DELETE FROM ${table}_bounds WHERE row_key = (SELECT row_key FROM ${table} WHERE id = ?)`,
   ).run(id);
   getStatement(database, `DELETE FROM ${table} WHERE id = ?`).run(id);
+  incrementLayerVersion(database, table);
 }
 
 /** Rows whose bounds intersect `bounds`, in a stable order. `columns` is a SELECT list, `condition` an SQL expression. */

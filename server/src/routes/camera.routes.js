@@ -1,8 +1,14 @@
-import { listCameras } from '../repositories/camera.repository.js';
+import { createLayerHandler } from '../middlewares/layerCache.js';
+import { CAMERA_TABLE, listCameras } from '../repositories/camera.repository.js';
+import { getLayerVersion } from '../repositories/spatialTable.repository.js';
 import { parseOptionalBounds } from '../utils/optionalBounds.js';
 
 export function registerCameraRoutes(app, { database }) {
-  app.get('/cameras', (request, response) => {
-    response.json({ items: listCameras(database, parseOptionalBounds(request.query.bbox)) });
-  });
+  app.get(
+    '/cameras',
+    createLayerHandler({
+      getVersion: () => getLayerVersion(database, CAMERA_TABLE),
+      renderJson: ({ bbox }) => JSON.stringify({ items: listCameras(database, parseOptionalBounds(bbox)) }),
+    }),
+  );
 }

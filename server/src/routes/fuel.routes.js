@@ -1,13 +1,19 @@
+import { createLayerHandler } from '../middlewares/layerCache.js';
 import { getStationDetail, listStationsInBounds } from '../services/fuel.service.js';
 import { getFuelDetour } from '../services/fuelDetour.service.js';
 import { listCheapestStations } from '../services/fuelRanking.service.js';
+import { getFuelSnapshot } from '../services/fuelSnapshot.service.js';
 import { parseBounds } from '../utils/geometry.js';
 
 export function registerFuelRoutes(app, context) {
-  app.get('/fuel', (request, response) => {
-    const { bbox, fuel: fuelType } = request.query;
-    response.json({ items: listStationsInBounds(context, { bounds: parseBounds(bbox), fuelType }) });
-  });
+  app.get(
+    '/fuel',
+    createLayerHandler({
+      getVersion: () => getFuelSnapshot(context),
+      renderJson: ({ bbox, fuel: fuelType }) =>
+        JSON.stringify({ items: listStationsInBounds(context, { bounds: parseBounds(bbox), fuelType }) }),
+    }),
+  );
 
   app.get('/fuel/cheapest', (request, response) => {
     const { lat, lng, fuel: fuelType } = request.query;

@@ -1,16 +1,28 @@
 import { InvalidFieldError } from '../errors.js';
+import { createLayerHandler } from '../middlewares/layerCache.js';
+import { getLayerVersion } from '../repositories/spatialTable.repository.js';
 import { listZoneCities } from '../repositories/zone.repository.js';
 import { getParkingAnswer } from '../services/parking.service.js';
 import { getZoneDetail, listZoneJson } from '../services/zone.service.js';
 
 export function registerParkingRoutes(app, context) {
-  app.get('/zones', (request, response) => {
-    response.type('json').send(`{"items":[${listZoneJson(context, request.query).join(',')}]}`);
-  });
+  const getVersion = () => getLayerVersion(context.database, 'zones');
 
-  app.get('/zone-cities', (request, response) => {
-    response.json({ items: listZoneCities(context.database) });
-  });
+  app.get(
+    '/zones',
+    createLayerHandler({
+      getVersion,
+      renderJson: query => `{"items":[${listZoneJson(context, query).join(',')}]}`,
+    }),
+  );
+
+  app.get(
+    '/zone-cities',
+    createLayerHandler({
+      getVersion,
+      renderJson: () => JSON.stringify({ items: listZoneCities(context.database) }),
+    }),
+  );
 
   app.get('/zones/:id', (request, response) => {
     response.json(getZoneDetail(context, request.params.id));

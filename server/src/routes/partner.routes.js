@@ -1,4 +1,6 @@
+import { createLayerHandler } from '../middlewares/layerCache.js';
 import { listBranchesInBounds } from '../repositories/partner.repository.js';
+import { getLayerVersion } from '../repositories/spatialTable.repository.js';
 import { getBranchDetail } from '../services/partner.service.js';
 import {
   createPartnerAlert,
@@ -9,9 +11,14 @@ import {
 import { parseBounds } from '../utils/geometry.js';
 
 export function registerPartnerRoutes(app, context) {
-  app.get('/partners', (request, response) => {
-    response.json({ items: listBranchesInBounds(context.database, parseBounds(request.query.bbox)) });
-  });
+  app.get(
+    '/partners',
+    createLayerHandler({
+      getVersion: () => getLayerVersion(context.database, 'partner_branches'),
+      renderJson: ({ bbox }) =>
+        JSON.stringify({ items: listBranchesInBounds(context.database, parseBounds(bbox)) }),
+    }),
+  );
 
   app.get('/partners/:id', (request, response) => {
     response.json(getBranchDetail(context, request.params.id));

@@ -1,4 +1,8 @@
 import { InvalidFieldError } from '../errors.js';
+import { createLayerHandler } from '../middlewares/layerCache.js';
+import { getLayerVersion } from '../repositories/spatialTable.repository.js';
+import { TRAFFIC_EVENT_TABLE } from '../repositories/trafficEvent.repository.js';
+import { TRAFFIC_FLOW_TABLE } from '../repositories/trafficFlow.repository.js';
 import {
   getTrafficEvent,
   getTrafficFlow,
@@ -6,6 +10,8 @@ import {
   listTrafficEventsInBounds,
 } from '../services/traffic.service.js';
 import { parseOptionalBounds } from '../utils/optionalBounds.js';
+
+const MINUTE_MS = 60_000;
 
 function parseRouteEnds({ route, bbox }) {
   const [fromLat, fromLng, toLat, toLng] = route;
@@ -19,19 +25,35 @@ function parseRouteEnds({ route, bbox }) {
   return { from: { lat: fromLat, lng: fromLng }, to: { lat: toLat, lng: toLng } };
 }
 
+/** Events start and end, and flow expires, without a write, so these layers are also renewed every minute. */
+function getTrafficVersion({ database, clock }, table) {
+  return `${getLayerVersion(database, table)} ${Math.floor(clock.now().getTime() / MINUTE_MS)}`;
+}
+
 export function registerTrafficRoutes(app, context) {
-  app.get('/traffic', async ({ query }, response) => {
-    const items = query.route
-      ? await listTrafficEventsAlongRoute(context, parseRouteEnds(query))
-      : listTrafficEventsInBounds(context, parseOptionalBounds(query.bbox));
-    response.json({ items });
+  const sendEventLayer = createLayerHandler({
+    getVersion: () => getTrafficVersion(context, TRAFFIC_EVENT_TABLE),
+    renderJson: ({ bbox }) =>
+      JSON.stringify({ items: listTrafficEventsInBounds(context, parseOptionalBounds(bbox)) }),
+  });
+
+  app.get('/traffic', async (request, response) => {
+    if (request.query.route) {
+      response.json({ items: await listTrafficEventsAlongRoute(context, parseRouteEnds(request.query)) });
+    } else {
+      sendEventLayer(request, response);
+    }
   });
 
   app.get('/traffic/:id', (request, response) => {
     response.json(getTrafficEvent(context, request.params.id));
   });
 
-  app.get('/traffic-flow', (request, response) => {
-    response.json(getTrafficFlow(context, parseOptionalBounds(request.query.bbox)));
-  });
+  app.get(
+    '/traffic-flow',
+    createLayerHandler({
+      getVersion: () => getTrafficVersion(context, TRAFFIC_FLOW_TABLE),
+      renderJson: ({ bbox }) => JSON.stringify(getTrafficFlow(context, parseOptionalBounds(bbox))),
+    }),
+  );
 }

@@ -46,7 +46,7 @@ function buildSnapshot(database, instant, version) {
 
 /**
  * All stations with their current prices, held in memory because every map and ranking request reads them.
- * It is rebuilt after any write to the fuel tables, and when a report publishes itself or a price expires.
+ * It is rebuilt after an import or a write to the price reports, and when a report publishes itself or a price expires.
  * Callers must not modify it.
  */
 export function getFuelSnapshot({ database, clock }) {
