@@ -5,10 +5,11 @@ import { loadApiDocument } from './apiDocument.js';
 const apiDocument = loadApiDocument();
 const { components } = apiDocument;
 
-const AJV_OPTIONS = { strict: false, strictNumbers: true, allErrors: true, useDefaults: true };
+const AJV_OPTIONS = { strict: false, allErrors: true, useDefaults: true };
 // Parameters arrive as text and are converted to their types. A body must have the right types already.
+// With strictNumbers, a parameter converted to Infinity would skip its range check.
 const parameterAjv = addFormats(new Ajv({ ...AJV_OPTIONS, coerceTypes: true }));
-const bodyAjv = addFormats(new Ajv(AJV_OPTIONS));
+const bodyAjv = addFormats(new Ajv({ ...AJV_OPTIONS, strictNumbers: true }));
 
 function resolveReference(definition) {
   if (!definition?.$ref) {

@@ -8,21 +8,12 @@ const CODE_BY_CLIENT_STATUS = {
   415: 'unsupported_media_type',
 };
 
-// The validator reports paths such as "/body/phone" and error codes such as "maxLength.openapi.validation".
-function convertValidationErrors(validationErrors = []) {
-  const entries = validationErrors.map(({ path, errorCode = 'invalid', message }) => {
-    const [, location, fieldName = location] = path.split('/');
-    return [fieldName, { code: errorCode.split('.')[0], message }];
-  });
-  return Object.fromEntries(entries);
-}
-
 function convertToHttpError(error) {
   if (error instanceof HttpError) {
     return error;
   }
   if (error.status === 400) {
-    return new HttpError(422, 'invalid_input', error.message, convertValidationErrors(error.errors));
+    return new HttpError(422, 'invalid_input', error.message);
   }
   if (error.status in CODE_BY_CLIENT_STATUS) {
     return new HttpError(error.status, CODE_BY_CLIENT_STATUS[error.status], error.message);
