@@ -17,6 +17,17 @@ const DRIVE = {
   arriveAt: '2027-01-12T21:07:00Z',
   isOpenOnArrival: true,
 };
+const DETOUR_WITH_SAVING = {
+  isNearestOpen: false,
+  drive: DRIVE,
+  comparison: {
+    nearestStation: ALPIN,
+    extraDistanceMeters: 10_000,
+    priceSavingEur: 5,
+    detourCostEur: 0.9,
+    netSavingEur: 4.1,
+  },
+};
 
 function renderFuelLayer({ ranking = [DONAU, ALPIN], ...options } = {}) {
   const responses = {
@@ -51,6 +62,12 @@ describe('fuel layer', () => {
     ]);
     expect(screen.getAllByText('Official')).toHaveLength(2);
     expect(api.getRequests('GET /fuel/cheapest').at(-1).query.fuel).toBe('diesel');
+  });
+
+  it('highlights the cheapest station while the ranking is off', async () => {
+    await renderFuelLayer();
+
+    expect(await screen.findByLabelText('Cheapest, Donau Tank, 1.479 €/l, Official')).toBeOnTheScreen();
   });
 
   it('shows a station without a price unranked', async () => {
@@ -134,16 +151,8 @@ describe('station detail', () => {
   });
 
   it("shows the saving for the user's fill and consumption", async () => {
-    const comparison = {
-      nearestStation: ALPIN,
-      extraDistanceMeters: 10_000,
-      priceSavingEur: 5,
-      detourCostEur: 0.9,
-      netSavingEur: 4.1,
-    };
-
     const { api } = await renderStation({
-      detour: { isNearestOpen: false, drive: DRIVE, comparison },
+      detour: DETOUR_WITH_SAVING,
       storedState: { settings: { litresPerFill: 50, litresPer100Km: 6 } },
     });
 
@@ -152,6 +161,15 @@ describe('station detail', () => {
       litresPerFill: '50',
       litresPer100Km: '6',
     });
+  });
+
+  it('qualifies a saving that rests on an outdated price', async () => {
+    await renderStation({
+      station: createStation({ price: createPrice({ ageHours: 49 }) }),
+      detour: DETOUR_WITH_SAVING,
+    });
+
+    expect(await screen.findByText(/so the result is uncertain/)).toBeOnTheScreen();
   });
 
   it('warns when the station will be closed on arrival', async () => {

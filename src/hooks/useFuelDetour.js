@@ -1,18 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useSelector } from 'react-redux';
+import { MINUTE_MS } from '../config/constants';
 import { fuelApi } from '../services/fuelApi';
 import { selectSettings } from '../store/slices/settingsSlice';
 import { roundPosition } from '../utils/geometry';
 import useCurrentPosition from './useCurrentPosition';
 
-/** The FuelDetour from the user's position, once it is known. It is not stored: it holds only here and now. */
+/** The FuelDetour from the user's position, once it is known. It holds only here and now, so a failed refresh drops it. */
 export default function useFuelDetour({ stationId, fuelType }) {
   const { position } = useCurrentPosition();
   const { litresPerFill, litresPer100Km } = useSelector(selectSettings);
-  const { currentData } = fuelApi.useGetFuelDetourQuery(
+  const { currentData, isError } = fuelApi.useGetFuelDetourQuery(
     position
       ? { stationId, ...roundPosition(position), fuel: fuelType, litresPerFill, litresPer100Km }
       : skipToken,
+    { pollingInterval: useIsFocused() ? MINUTE_MS : 0, skipPollingIfUnfocused: true },
   );
-  return { detour: currentData, litresPerFill };
+  return { detour: isError ? undefined : currentData, litresPerFill };
 }

@@ -4,7 +4,8 @@ import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../config/constants';
 import { fuelApi } from '../services/fuelApi';
 import { selectSettings } from '../store/slices/settingsSlice';
-import { findPrice, getPricedFuelType, isPriceExpired, isPriceStale } from '../utils/fuelPrice';
+import { getPricedFuelType } from '../utils/fuelPrice';
+import { addPrice, listWithinRankingRadius, rankStations } from '../utils/fuelRanking';
 import useCachedQuery from './useCachedQuery';
 import useMapLayer from './useMapLayer';
 import useNow from './useNow';
@@ -18,12 +19,9 @@ export function useLayerFuelType() {
   return filters.fuelType ?? getPricedFuelType(preferredFuel);
 }
 
-/**
- * The data of the fuel layer. Each station has a `price` (or null) and `isStale`. While the ranking is on,
- * `rankedStations` have a `rank` and are not among `otherStations`.
- */
+/** The data of the fuel layer. Each station has a `price` (or null) and `isStale`; `rankedStations` also a `rank`. */
 export default function useFuelLayer() {
-  const { bbox, origin, filters } = useMapLayer();
+  const { bbox, origin } = useMapLayer();
   const fuel = useLayerFuelType();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
   const pollingOptions = {
@@ -41,29 +39,15 @@ export default function useFuelLayer() {
     { ...origin, fuel },
     { cacheKey: `layer:fuel:${fuel}:cheapest`, ...pollingOptions },
   );
-  const stations = stationsQuery.data?.items;
-  const ranking = filters.isRankingOn ? rankingQuery.data?.items : undefined;
 
-  const rankedStations = useMemo(
-    () =>
-      (ranking ?? [])
-        .filter(station => !isPriceExpired(station.price, nowMs))
-        .map((station, index) => ({
-          ...station,
-          rank: index + 1,
-          isStale: isPriceStale(station.price, nowMs),
-        })),
-    [ranking, nowMs],
+  const stations = useMemo(
+    () => stationsQuery.data?.items.map(station => addPrice(station, fuel, nowMs)) ?? [],
+    [stationsQuery.data, fuel, nowMs],
   );
-  const otherStations = useMemo(() => {
-    const rankedIds = new Set(rankedStations.map(station => station.id));
-    return (stations ?? [])
-      .filter(station => !rankedIds.has(station.id))
-      .map(station => {
-        const price = findPrice(station, fuel, nowMs);
-        return { ...station, price, isStale: price !== null && isPriceStale(price, nowMs) };
-      });
-  }, [stations, rankedStations, fuel, nowMs]);
+  const rankedStations = useMemo(() => {
+    const ranking = rankingQuery.data?.items ?? [];
+    return rankStations(rankingQuery.isCurrent ? ranking : listWithinRankingRadius(ranking, origin), nowMs);
+  }, [rankingQuery.data, rankingQuery.isCurrent, origin, nowMs]);
 
-  return { stationsQuery, rankingQuery, rankedStations, otherStations };
+  return { stationsQuery, rankingQuery, stations, rankedStations };
 }

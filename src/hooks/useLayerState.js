@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { getDistanceMeters, roundPosition } from '../utils/geometry';
 import { getQueryBbox } from '../utils/viewport';
 
@@ -20,6 +20,7 @@ export default function useLayerState({ layer, camera, userPosition }) {
   const { viewport, moveTo, fitBounds } = camera;
   const [filtersByLayer, setFiltersByLayer] = useState({});
   const [selection, setSelection] = useState(null);
+  const hitTestRef = useRef(null);
   const selectedId = selection?.layerId === layer.id ? selection.id : null;
   const filters = filtersByLayer[layer.id] ?? layer.initialFilters;
   const { lat, lng } = getOrigin(viewport, userPosition);
@@ -47,6 +48,7 @@ export default function useLayerState({ layer, camera, userPosition }) {
       setFilters,
       moveTo,
       fitBounds,
+      hitTestRef,
     }),
     [viewport, origin, userPosition, selectedId, selectItem, filters, setFilters, moveTo, fitBounds],
   );

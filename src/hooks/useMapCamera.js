@@ -4,7 +4,7 @@ import { VIENNA_CENTER } from '../config/constants';
 import { estimateViewport } from '../utils/viewport';
 import usePlatform from './usePlatform';
 
-export const CITY_ZOOM = 13;
+const CITY_ZOOM = 13;
 
 /**
  * The camera of a map. It starts at `startPosition`, or else at `userPosition` or Vienna, and follows the first fix

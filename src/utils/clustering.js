@@ -4,7 +4,7 @@ const MAX_CLUSTER_ZOOM = 17;
 const CLUSTER_RADIUS_POINTS = 52;
 
 /** Every marker is a view that the phone turns into a bitmap; far more than this drop frames. */
-export const MAX_MARKER_COUNT = 40;
+const MAX_MARKER_COUNT = 40;
 
 export function createClusterIndex(items) {
   const points = items.map(item => ({
@@ -17,9 +17,19 @@ export function createClusterIndex(items) {
   );
 }
 
+function describeCluster(clusterIndex, { properties, geometry }, zoom) {
+  // Rounded, because the mean position varies in its last digits with the other items of the index.
+  const [lng, lat] = geometry.coordinates.map(degrees => Number(degrees.toFixed(6)));
+  const expansionZoom = Math.max(
+    clusterIndex.getClusterExpansionZoom(properties.cluster_id),
+    Math.round(zoom) + 1,
+  );
+  return { itemCount: properties.point_count, lat, lng, expansionZoom };
+}
+
 /**
- * Returns at most MAX_MARKER_COUNT entries for the viewport, clustering more coarsely where needed.
- * An entry is `{ item }` or `{ clusterId, itemCount, lat, lng, expansionZoom }`.
+ * Returns `clusters` `{ itemCount, lat, lng, expansionZoom }` and `singleItems` for the viewport: together at most
+ * MAX_MARKER_COUNT, clustering more coarsely where needed.
  */
 export function listMarkerEntries(clusterIndex, { bounds, zoom }) {
   const bbox = [bounds.west, bounds.south, bounds.east, bounds.north];
@@ -29,15 +39,12 @@ export function listMarkerEntries(clusterIndex, { bounds, zoom }) {
     clusterZoom -= 1;
     features = clusterIndex.getClusters(bbox, clusterZoom);
   }
-  return features.map(({ properties, geometry }) => {
-    if (!properties.cluster) {
-      return { item: properties.item };
-    }
-    const [lng, lat] = geometry.coordinates;
-    const expansionZoom = Math.max(
-      clusterIndex.getClusterExpansionZoom(properties.cluster_id),
-      Math.round(zoom) + 1,
-    );
-    return { clusterId: properties.cluster_id, itemCount: properties.point_count, lat, lng, expansionZoom };
-  });
+  return {
+    clusters: features
+      .filter(feature => feature.properties.cluster)
+      .map(feature => describeCluster(clusterIndex, feature, zoom)),
+    singleItems: features
+      .filter(feature => !feature.properties.cluster)
+      .map(feature => feature.properties.item),
+  };
 }

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { SPACING } from '../../config/theme';
 import useFormatters from '../../hooks/useFormatters';
+import usePriceAge from '../../hooks/usePriceAge';
 import { getPriceUnitKey, isSoldByWeight } from '../../utils/fuelPrice';
 import ActionButton from '../common/ActionButton';
 import ListRow from '../common/ListRow';
+import NoticeBanner from '../common/NoticeBanner';
 import SurfaceCard from '../common/SurfaceCard';
 import ThemedText from '../common/ThemedText';
 
@@ -33,11 +35,12 @@ function AmountLine({ label, amountText }) {
   );
 }
 
-/** `detour` is a FuelDetour that has a `drive`, and either a `comparison` or `isNearestOpen`. */
-export default function DetourCard({ detour, litresPerFill }) {
+/** `detour` is a FuelDetour that has a `drive`, and either a `comparison` or `isNearestOpen`. `price` is the compared one. */
+export default function DetourCard({ detour, price, litresPerFill }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance, formatDuration, formatNumber } = useFormatters();
+  const { isStale } = usePriceAge(price);
   const { drive, comparison } = detour;
   const { textKey, icon, tone } = getVerdict(detour);
   const nearestPrice = comparison?.nearestStation.price;
@@ -60,7 +63,7 @@ export default function DetourCard({ detour, litresPerFill }) {
       />
       {comparison && (
         <View style={styles.calculation}>
-          <Divider bold />
+          {isStale ? <NoticeBanner text={t('fuel.detour.stalePrice')} /> : <Divider bold />}
           <AmountLine
             label={t('fuel.detour.priceDifference', {
               quantity: `${formatNumber(litresPerFill)}\u00A0${isSoldByWeight(nearestPrice.fuelType) ? 'kg' : 'l'}`,

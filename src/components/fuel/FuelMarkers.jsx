@@ -1,23 +1,25 @@
+import { useMemo } from 'react';
 import useFuelLayer from '../../hooks/useFuelLayer';
 import useMapLayer from '../../hooks/useMapLayer';
 import ClusteredMarkers from '../map/ClusteredMarkers';
 import PriceMarker from './PriceMarker';
 
-/** Ranked stations are never clustered. */
+/** No cluster hides a ranked station, or the cheapest one while the ranking is off. */
 export default function FuelMarkers() {
-  const { selectedId, selectItem } = useMapLayer();
-  const { rankedStations, otherStations } = useFuelLayer();
+  const { isRankingOn } = useMapLayer().filters;
+  const { stations, rankedStations } = useFuelLayer();
+  const highlightedStations = useMemo(
+    () =>
+      isRankingOn
+        ? rankedStations
+        : rankedStations.slice(0, 1).map(({ rank, ...station }) => ({ ...station, isCheapest: true })),
+    [isRankingOn, rankedStations],
+  );
+  const otherStations = useMemo(
+    () => stations.filter(station => !highlightedStations.some(({ id }) => id === station.id)),
+    [stations, highlightedStations],
+  );
   return (
-    <>
-      <ClusteredMarkers items={otherStations} Marker={PriceMarker} />
-      {rankedStations.map(station => (
-        <PriceMarker
-          key={station.id}
-          item={station}
-          isSelected={station.id === selectedId}
-          onSelect={selectItem}
-        />
-      ))}
-    </>
+    <ClusteredMarkers items={otherStations} unclusteredItems={highlightedStations} Marker={PriceMarker} />
   );
 }

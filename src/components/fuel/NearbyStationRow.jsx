@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import useDistanceText from '../../hooks/useDistanceText';
 import usePriceAge from '../../hooks/usePriceAge';
 import { joinDetails } from '../../utils/text';
 import ListRow from '../common/ListRow';
 import SourcedPrice from './SourcedPrice';
 
-function NearbyStationRow({ item: station }) {
+export default function NearbyStationRow({ item: station }) {
   const navigation = useNavigation();
   const distanceText = useDistanceText(station);
   const { isStale, ageText } = usePriceAge(station.price);
@@ -23,5 +22,3 @@ function NearbyStationRow({ item: station }) {
     />
   );
 }
-
-export default memo(NearbyStationRow);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -19,33 +18,34 @@ const LOOKS = {
 // Above the unranked pills: a better rank covers a worse one, and the selection covers all.
 const SELECTED_Z_INDEX = 20;
 
-function getLookName({ price, isStale, rank }) {
+function getLookName({ price, isStale, rank, isCheapest }) {
   if (!price || isStale) {
     return 'muted';
   }
-  if (!rank) {
-    return 'plain';
+  if (rank === 1 || isCheapest) {
+    return 'best';
   }
-  return rank === 1 ? 'best' : 'ranked';
+  return rank ? 'ranked' : 'plain';
 }
 
-/** The price pill of `item`, a station with `price` (or null), `isStale` and an optional `rank`. */
-function PriceMarker({ item, isSelected, onSelect }) {
+/** The price pill of `item`, a station with `price` (or null), `isStale` and an optional `rank` or `isCheapest`. */
+export default function PriceMarker({ item, isSelected, onSelect }) {
   const { t, i18n } = useTranslation();
   const { colors, dark, shadows } = useTheme();
   const { formatNumber } = useFormatters();
   const { MapMarker } = usePlatform().map;
-  const { id, name, price, isStale, rank } = item;
+  const { id, name, price, isStale, rank, isCheapest } = item;
   const lookName = getLookName(item);
   const { color, background, border } = LOOKS[lookName];
   const labelParts = [
     rank && t('fuel.rank', { rank }),
+    isCheapest && t('fuel.cheapest'),
     name,
     price ? `${formatNumber(price.priceEur, 3)} ${t(getPriceUnitKey(price.fuelType))}` : t('fuel.noPrice'),
     price && t(`fuel.sources.${price.source}`),
     isStale && t('fuel.stale'),
   ];
-  const restingZIndex = rank ? SELECTED_Z_INDEX - rank : 1;
+  const restingZIndex = rank || isCheapest ? SELECTED_Z_INDEX - (rank ?? 1) : 1;
 
   return (
     <MapMarker
@@ -80,8 +80,6 @@ function PriceMarker({ item, isSelected, onSelect }) {
     </MapMarker>
   );
 }
-
-export default memo(PriceMarker);
 
 const styles = StyleSheet.create({
   halo: { padding: 3, borderRadius: RADIUS.pill },

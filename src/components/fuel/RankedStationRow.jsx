@@ -2,18 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, TONES } from '../../config/theme';
-import useFormatters from '../../hooks/useFormatters';
+import useDistanceText from '../../hooks/useDistanceText';
 import usePriceAge from '../../hooks/usePriceAge';
 import ListRow from '../common/ListRow';
 import OpeningStateText from '../common/OpeningStateText';
 import ThemedText from '../common/ThemedText';
 import SourcedPrice from './SourcedPrice';
 
-/** A RankedFuelStation at `rank`, counted from 1. It opens the station. `distanceText` replaces the distance. */
+/** A RankedFuelStation at `rank`, counted from 1. It opens the station. `distanceText` replaces the distance from the user. */
 export default function RankedStationRow({ station, rank, distanceText }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const { formatDistance } = useFormatters();
+  const userDistanceText = useDistanceText(station);
+  const shownDistanceText = distanceText ?? userDistanceText;
   const { id: stationId, name, price } = station;
   const { isStale, ageText } = usePriceAge(price);
   const freshTone = rank === 1 ? TONES.success : TONES.primary;
@@ -31,7 +32,7 @@ export default function RankedStationRow({ station, rank, distanceText }) {
       title={name}
       subtitle={
         <>
-          {`${distanceText ?? formatDistance(station.distanceMeters)} · `}
+          {shownDistanceText && `${shownDistanceText} · `}
           <OpeningStateText state={station} isShort />
           {` · ${ageText}`}
         </>

@@ -10,12 +10,12 @@ import FavouriteStar from '../favourites/FavouriteStar';
 import SelectionPanel from '../map/SelectionPanel';
 import SourcedPrice from './SourcedPrice';
 
-/** Draws at once from the layer's `station`; address and hours follow with the detail, which "Details" reuses. */
+/** Draws at once from the layer's `station`; an unranked one gets its address and hours from the detail. */
 export default function SelectedStationPanel({ station, fuelType }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: stationId, name, price, rank } = station;
-  const { data: detail } = useStationDetail(stationId);
+  const detail = useStationDetail(stationId).data ?? (rank ? station : undefined);
   const distanceText = useDistanceText(station);
   const { isStale, ageText } = usePriceAge(price);
   return (

@@ -39,7 +39,11 @@ export default function StationDetails({ station, prices, fuelType, onSelectFuel
       )}
       <OpeningHoursCard hours={station.hours} />
       {drive && (detour.comparison || detour.isNearestOpen) && (
-        <DetourCard detour={detour} litresPerFill={litresPerFill} />
+        <DetourCard
+          detour={detour}
+          price={prices.find(price => price.fuelType === fuelType)}
+          litresPerFill={litresPerFill}
+        />
       )}
       {prices.some(price => price.source === 'user') && (
         <ThemedText variant="secondary" color="onSurfaceVariant" isCentered>

@@ -2,24 +2,36 @@ import { useMemo } from 'react';
 import useMapLayer from '../../hooks/useMapLayer';
 import { createClusterIndex, listMarkerEntries } from '../../utils/clustering';
 import ClusterMarker from './ClusterMarker';
+import MemoizedItem from './MemoizedItem';
 
 /**
- * Draws `items` `{ id, lat, lng }`, a memoized array, as clusters and markers. The selected item is never clustered.
- * `Marker` is a memoized component that receives `{ item, isSelected, onSelect }`.
+ * Draws `items` `{ id, lat, lng }`, a memoized array, as clusters and markers. `Marker` receives
+ * `{ item, isSelected, onSelect }`. The selected item and the few `unclusteredItems` always get a marker.
  */
-export default function ClusteredMarkers({ items, Marker }) {
+export default function ClusteredMarkers({ items, unclusteredItems = [], Marker }) {
   const { viewport, selectedId, selectItem, moveTo } = useMapLayer();
   const clusterIndex = useMemo(() => createClusterIndex(items), [items]);
-  const entries = useMemo(() => listMarkerEntries(clusterIndex, viewport), [clusterIndex, viewport]);
-  const selectedItem = items.find(item => item.id === selectedId);
-  const isSelectionDrawn = !selectedItem || entries.some(({ item }) => item === selectedItem);
+  const { clusters, singleItems } = useMemo(
+    () => listMarkerEntries(clusterIndex, viewport),
+    [clusterIndex, viewport],
+  );
+  const selectedItems = items.filter(item => item.id === selectedId);
+  const markerItems = [...new Set([...singleItems, ...selectedItems, ...unclusteredItems])];
 
-  return (isSelectionDrawn ? entries : [...entries, { item: selectedItem }]).map(
-    ({ item, clusterId, ...cluster }) =>
-      item ? (
-        <Marker key={item.id} item={item} isSelected={item.id === selectedId} onSelect={selectItem} />
-      ) : (
-        <ClusterMarker key={`cluster-${clusterId}`} {...cluster} onExpand={moveTo} />
-      ),
+  return (
+    <>
+      {clusters.map(cluster => (
+        <ClusterMarker key={`${cluster.lat} ${cluster.lng}`} {...cluster} onExpand={moveTo} />
+      ))}
+      {markerItems.map(item => (
+        <MemoizedItem
+          key={item.id}
+          Component={Marker}
+          item={item}
+          isSelected={item.id === selectedId}
+          onSelect={selectItem}
+        />
+      ))}
+    </>
   );
 }

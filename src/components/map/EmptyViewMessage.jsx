@@ -8,12 +8,12 @@ const ZOOM_OUT_STEP = 2;
 export default function EmptyViewMessage({ icon, title, onResetFilters }) {
   const { t } = useTranslation();
   const { viewport, moveTo } = useMapLayer();
-  const zoomOut = () => moveTo({ ...viewport.center, zoom: viewport.zoom - ZOOM_OUT_STEP });
+  const zoomOut = () => moveTo({ ...viewport.center, zoom: Math.max(0, viewport.zoom - ZOOM_OUT_STEP) });
   return (
     <StateMessage
       icon={icon}
       title={title}
-      actionLabel={t(onResetFilters ? 'parking.resetFilters' : 'parking.zoomOut')}
+      actionLabel={t(onResetFilters ? 'map.resetFilters' : 'map.zoomOut')}
       onAction={onResetFilters ?? zoomOut}
       isPlain
     />

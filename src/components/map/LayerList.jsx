@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { SPACING } from '../../config/theme';
 import QueryView from '../common/QueryView';
+import MemoizedItem from './MemoizedItem';
 
 const RowDivider = () => <Divider bold />;
 
 /**
  * The list in the map sheet, with the loading, error and offline states of `query`.
- * `Row` is a memoized component that receives `{ item }`; `emptyState` shows when `items` is empty.
+ * `Row` receives `{ item }`; `emptyState` shows when `items` is empty.
  */
 export default function LayerList({ query, items, header, Row, emptyState }) {
   // A stored response may cover another area, so it cannot tell that this one is empty.
@@ -17,7 +18,7 @@ export default function LayerList({ query, items, header, Row, emptyState }) {
     <BottomSheetFlatList
       data={items}
       keyExtractor={item => item.id}
-      renderItem={({ item }) => <Row item={item} />}
+      renderItem={({ item }) => <MemoizedItem Component={Row} item={item} />}
       ItemSeparatorComponent={RowDivider}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

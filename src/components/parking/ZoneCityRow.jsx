@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import useDistanceText from '../../hooks/useDistanceText';
-import useMapLayer from '../../hooks/useMapLayer';
+import useFitBounds from '../../hooks/useFitBounds';
 import { joinDetails } from '../../utils/text';
 import ListRow from '../common/ListRow';
 
 export default function ZoneCityRow({ item }) {
   const { t } = useTranslation();
-  const { fitBounds } = useMapLayer();
+  const fitBounds = useFitBounds();
   const distanceText = useDistanceText(item);
   return (
     <ListRow

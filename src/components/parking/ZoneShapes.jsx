@@ -1,7 +1,9 @@
+import useFitBounds from '../../hooks/useFitBounds';
 import useMapLayer from '../../hooks/useMapLayer';
 import useZoneLayer from '../../hooks/useZoneLayer';
 import ClusteredMarkers from '../map/ClusteredMarkers';
 import IconMarker from '../map/IconMarker';
+import MemoizedItem from '../map/MemoizedItem';
 import ZoneShape from './ZoneShape';
 
 export default function ZoneShapes() {
@@ -11,11 +13,17 @@ export default function ZoneShapes() {
     return <ClusteredMarkers items={cities} Marker={CityMarker} />;
   }
   return drawnZones.map(zone => (
-    <ZoneShape key={zone.id} zone={zone} isSelected={zone.id === selectedId} onSelect={selectItem} />
+    <MemoizedItem
+      key={zone.id}
+      Component={ZoneShape}
+      zone={zone}
+      isSelected={zone.id === selectedId}
+      onSelect={selectItem}
+    />
   ));
 }
 
 function CityMarker({ item }) {
-  const { fitBounds } = useMapLayer();
+  const fitBounds = useFitBounds();
   return <IconMarker item={item} icon="parking" label={item.name} onSelect={() => fitBounds(item.bounds)} />;
 }

@@ -6,6 +6,7 @@ import useTrafficEvents from '../../hooks/useTrafficEvents';
 import useTrafficFlow from '../../hooks/useTrafficFlow';
 import { createFlowLines, FLOW_LOOKS } from '../../utils/trafficFlow';
 import ClusteredMarkers from '../map/ClusteredMarkers';
+import MemoizedItem from '../map/MemoizedItem';
 import TrafficEventMarker from './TrafficEventMarker';
 
 export default function TrafficMarkers() {
@@ -19,8 +20,9 @@ export default function TrafficMarkers() {
       {lines.map(({ id, level, coordinates }) => {
         const { color, width, isDashed } = FLOW_LOOKS[level];
         return (
-          <MapPolyline
+          <MemoizedItem
             key={`${id} ${level}`}
+            Component={MapPolyline}
             coordinates={coordinates}
             color={colors[color]}
             width={width}

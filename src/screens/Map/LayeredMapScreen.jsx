@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -9,18 +9,18 @@ import LayerSwitcher from '../../components/map/LayerSwitcher';
 import LocateButton from '../../components/map/LocateButton';
 import { MAP_LAYERS } from '../../components/map/mapLayers';
 import MapSearchButton from '../../components/map/MapSearchButton';
-import MapSheet from '../../components/map/MapSheet';
+import MapSheet, { getSheetInset, SHEET_INDEX } from '../../components/map/MapSheet';
 import UserPositionMarker from '../../components/map/UserPositionMarker';
 import { SPACING } from '../../config/theme';
 import useCurrentPosition from '../../hooks/useCurrentPosition';
+import { FitBoundsContext } from '../../hooks/useFitBounds';
 import useHardwareBack from '../../hooks/useHardwareBack';
 import useLayerState from '../../hooks/useLayerState';
 import useMapCamera from '../../hooks/useMapCamera';
 import { MapLayerContext } from '../../hooks/useMapLayer';
+import useMapLoadTimeout from '../../hooks/useMapLoadTimeout';
 import usePlatform from '../../hooks/usePlatform';
 
-const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 };
-const SNAP_POINTS = [84, 280, '100%'];
 const CHIP_ROWS_HEIGHT = 104;
 
 /** Params: `layerId`, and `center` `{ lat, lng, zoom }` to move the map there. */
@@ -34,12 +34,12 @@ export default function LayeredMapScreen({ navigation, route }) {
   const location = useCurrentPosition();
   const camera = useMapCamera({ startPosition: center, userPosition: location.position });
   const layerState = useLayerState({ layer, camera, userPosition: location.position });
-  const { selectedId, selectItem, moveTo } = layerState;
-  const sheetRef = useRef(null);
+  const { selectedId, selectItem, moveTo, hitTestRef } = layerState;
+  const { hasTimedOut, handleLoad } = useMapLoadTimeout();
   const [sheetIndex, setSheetIndex] = useState(isAvailable ? SHEET_INDEX.half : SHEET_INDEX.expanded);
   const topInset = insets.top + CHIP_ROWS_HEIGHT;
-  const bottomInset = SNAP_POINTS[Math.min(sheetIndex, SHEET_INDEX.half)];
-  const showMap = () => sheetRef.current.snapToIndex(SHEET_INDEX.half);
+  const bottomInset = getSheetInset(sheetIndex);
+  const isMapCovered = isAvailable && sheetIndex === SHEET_INDEX.expanded;
 
   useEffect(() => {
     if (center) {
@@ -49,48 +49,56 @@ export default function LayeredMapScreen({ navigation, route }) {
 
   useEffect(() => {
     if (selectedId !== null && isAvailable) {
-      sheetRef.current.snapToIndex(SHEET_INDEX.half);
+      setSheetIndex(SHEET_INDEX.half);
     }
   }, [selectedId, isAvailable]);
 
   useHardwareBack(selectedId !== null, () => selectItem(null));
-  useHardwareBack(selectedId === null && isAvailable && sheetIndex === SHEET_INDEX.expanded, showMap);
+  useHardwareBack(selectedId === null && isMapCovered, () => setSheetIndex(SHEET_INDEX.half));
 
   return (
     <MapLayerContext value={layerState}>
-      <View style={styles.screen}>
-        <ScreenStatusBar />
-        {isAvailable && (
-          <MapView
-            {...camera.mapProps}
-            isDark={dark}
-            padding={{ top: topInset, bottom: bottomInset }}
-            onPress={() => selectItem(null)}
-            style={StyleSheet.absoluteFill}
-          >
-            {location.position && <UserPositionMarker position={location.position} />}
-            <layer.Markers />
-          </MapView>
-        )}
-        <View style={[styles.chips, { top: insets.top + SPACING.xs }]}>
-          <LayerSwitcher layerId={layer.id} onChange={id => navigation.setParams({ layerId: id })} />
-          {layer.Filters && <layer.Filters />}
+      <FitBoundsContext value={camera.fitBounds}>
+        <View style={styles.screen}>
+          <ScreenStatusBar />
+          {isAvailable && (
+            <MapView
+              {...camera.mapProps}
+              isDark={dark}
+              padding={{ top: topInset, bottom: bottomInset }}
+              onPress={position => selectItem(hitTestRef.current?.findItemId(position) ?? null)}
+              onLoad={handleLoad}
+              style={StyleSheet.absoluteFill}
+            >
+              {location.position && <UserPositionMarker position={location.position} />}
+              <layer.Markers />
+            </MapView>
+          )}
+          <View style={[styles.chips, { top: insets.top + SPACING.xs }]}>
+            <LayerSwitcher layerId={layer.id} onChange={id => navigation.setParams({ layerId: id })} />
+            {layer.Filters && <layer.Filters />}
+            {isAvailable && hasTimedOut && !isMapCovered && (
+              <NoticeBanner
+                tone="primary"
+                text={t('map.notLoading')}
+                actionLabel={t('map.showList')}
+                onAction={() => setSheetIndex(SHEET_INDEX.expanded)}
+                style={styles.notice}
+              />
+            )}
+          </View>
+          <View style={[styles.buttons, { bottom: bottomInset + SPACING.lg }]}>
+            <MapSearchButton />
+            <LocateButton onLocated={moveTo} />
+          </View>
+          <MapSheet index={sheetIndex} onChange={setSheetIndex} topInset={topInset}>
+            {!isAvailable && (
+              <NoticeBanner tone="primary" text={t('map.unavailable')} style={styles.notice} />
+            )}
+            <layer.Sheet />
+          </MapSheet>
         </View>
-        <View style={[styles.buttons, { bottom: bottomInset + SPACING.lg }]}>
-          <MapSearchButton />
-          <LocateButton location={location} onLocated={moveTo} />
-        </View>
-        <MapSheet
-          ref={sheetRef}
-          index={sheetIndex}
-          snapPoints={SNAP_POINTS}
-          topInset={topInset}
-          onChange={setSheetIndex}
-        >
-          {!isAvailable && <NoticeBanner tone="primary" text={t('map.unavailable')} style={styles.notice} />}
-          <layer.Sheet />
-        </MapSheet>
-      </View>
+      </FitBoundsContext>
     </MapLayerContext>
   );
 }

@@ -76,7 +76,7 @@ export default function PinPickerScreen({ navigation, route }) {
       <View style={styles.pin}>
         <ThemedIcon name="map-marker" size={PIN_SIZE} color="error" />
       </View>
-      <LocateButton location={location} onLocated={moveTo} style={styles.locateButton} />
+      <LocateButton onLocated={moveTo} style={styles.locateButton} />
     </DetailLayout>
   );
 }
