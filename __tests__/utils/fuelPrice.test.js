@@ -1,4 +1,4 @@
-import { findPrice, isPriceStale } from '../../src/utils/fuelPrice';
+import { findPrice, isPriceStale, isReportPending } from '../../src/utils/fuelPrice';
 import { createStepLine } from '../../src/utils/priceChart';
 
 const NOW_MS = Date.parse('2027-01-12T12:00:00Z');
@@ -16,6 +16,10 @@ describe('age of a price', () => {
 
     expect(findPrice(station, 'diesel', NOW_MS)).toBeNull();
   });
+});
+
+it('does not count a stored report as pending after its time of publication', () => {
+  expect(isReportPending({ status: 'pending', publishAt: '2027-01-12T11:59:00Z' }, NOW_MS)).toBe(false);
 });
 
 describe('price chart', () => {

@@ -55,7 +55,6 @@ captureFlow('Me tab of a guest', async flow => {
   const visitScreen = createScreenWalker(flow);
   await open({ path: 'me' });
   await capture('account-guest');
-  await visitScreen('account.settings.title', 'settings');
   await visitScreen('account.favourites.title', 'favourites-empty');
   await pressButton(page, t('common.signIn'));
   await capture('account-sign-in');
@@ -67,6 +66,16 @@ captureFlow('Me tab of a guest', async flow => {
   await capture('account-sign-up-errors');
 });
 
+captureFlow('home location', async ({ page, t, open, capture }) => {
+  await open({ path: 'settings' });
+  await pressButton(page, t('account.settings.homeUnset'));
+  await page.getByText('Erdbergstraße').waitFor();
+  await capture('account-home-pin');
+  await pressButton(page, t('map.pin.confirm'));
+  await page.getByRole('button', { name: t('account.settings.clearHome') }).waitFor();
+  await capture('account-settings');
+});
+
 captureFlow('expired card offline', async ({ page, open, capture }) => {
   await open({ path: 'card', account: await createAccount('expiredMember') });
   await page.getByText('Eva Muster').waitFor();
@@ -76,15 +85,13 @@ captureFlow('expired card offline', async ({ page, open, capture }) => {
 
 captureFlow('favourites', async ({ open, capture }) => {
   const { items } = await callApi('GET /fuel/cheapest?lat=48.19872&lng=16.40011&fuel=diesel');
-  const entries = items
-    .slice(0, 3)
-    .map(({ id, name }) => ({
-      targetType: 'station',
-      targetId: id,
-      name,
-      pendingChange: 'added',
-      changeNumber: 1,
-    }));
+  const entries = items.slice(0, 3).map(({ id, name }) => ({
+    targetType: 'station',
+    targetId: id,
+    name,
+    pendingChange: 'added',
+    changeNumber: 1,
+  }));
   await open({ path: 'favourites', storedState: { favourites: { entries, changeCount: 1 } } });
   await capture('account-favourites');
 });

@@ -9,6 +9,7 @@ captureFlow('fuel layer', async ({ page, t, open, capture }) => {
   await page.getByRole('button', { name: `${t('fuel.rank', { rank: 1 })},` }).dispatchEvent('click');
   await capture('fuel-selection');
   await page.getByRole('button', { name: t('common.close'), exact: true }).click();
+  await page.getByRole('button', { name: t('map.expandSheet') }).click();
   await changeDevice(page, { network: 'offline' });
   await capture('fuel-offline');
 });

@@ -101,6 +101,7 @@ describe('import members', () => {
     [GRUBER_ROW.replace('true', 'false'), 'Line 3: member 500 has hasTravelCover false, but true in line 2'],
     [HUBER_ROW.replace('2027-06-30', '06/07/2027'), 'Line 3: validUntil "06/07/2027" is not an unambiguous'],
     [HUBER_ROW.replace('501', '1.05E+07'), 'format the column as text'],
+    [HUBER_ROW.replace('501', 'unbekannt'), 'Line 3: memberNumber "unbekannt" has no digit'],
     [HUBER_ROW.replace('@', ' at '), 'Line 3: email "max at example.at" is not an e-mail address'],
     [HUBER_ROW.replace(',,,,', ',,Rad,,'), 'Line 3: a product needs both productType and productName'],
   ])('refuses %s and writes nothing', async (row, expectedMessage) => {

@@ -1,14 +1,10 @@
 import { useSelector } from 'react-redux';
 import { profileApi } from '../services/profileApi';
 import { selectIsSignedIn } from '../store/slices/sessionSlice';
-import useCachedQuery from './useCachedQuery';
+import useAccountQuery from './useAccountQuery';
 
 /** The cached query for `GET /me`, with `isSignedIn`. A guest has no `data`. */
 export default function useProfile() {
   const isSignedIn = useSelector(selectIsSignedIn);
-  const query = useCachedQuery(profileApi.endpoints.getProfile, undefined, {
-    skip: !isSignedIn,
-    isEssential: true,
-  });
-  return { ...query, isSignedIn };
+  return { ...useAccountQuery(profileApi.endpoints.getProfile, { isEssential: true }), isSignedIn };
 }

@@ -11,6 +11,10 @@ const sessionApi = baseApi.injectEndpoints({
 /** Stores the tokens that sign-in, sign-up or a password reset returned for `email`. */
 export function startSession({ email, tokens }) {
   return async (dispatch, getState, { httpClient }) => {
+    // A link can open the sign-in screen during a session, whose data must not pass to the new account.
+    if (selectAccountEmail(getState())) {
+      await dispatch(signOut());
+    }
     await httpClient.setTokens({ accessToken: tokens.accessToken, refreshToken: tokens.refreshToken });
     dispatch(sessionStarted({ accountEmail: email.trim().toLowerCase() }));
   };

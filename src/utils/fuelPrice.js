@@ -19,6 +19,11 @@ export function findPrice(station, fuelType, nowMs) {
   return station.prices.find(price => price.fuelType === fuelType && !isPriceExpired(price, nowMs)) ?? null;
 }
 
+/** A report publishes by itself, so a stored one is pending only until its `publishAt`. */
+export function isReportPending({ status, publishAt }, nowMs) {
+  return status === 'pending' && Date.parse(publishAt) > nowMs;
+}
+
 export const isSoldByWeight = fuelType => fuelType === 'cng';
 
 /** The translation key of "€/l" or "€/kg". */

@@ -16,8 +16,12 @@ export function getValidityState({ validFrom, validUntil }, today) {
   return dayjs(validUntil).diff(today, 'day') <= EXPIRING_SOON_DAYS ? 'expiringSoon' : 'active';
 }
 
+export function isValidState(state) {
+  return state === 'active' || state === 'expiringSoon';
+}
+
 export function isValidOn(period, today) {
-  return ['active', 'expiringSoon'].includes(getValidityState(period, today));
+  return isValidState(getValidityState(period, today));
 }
 
 /** The date decides too, because a stored profile may be older than the end of the membership. */

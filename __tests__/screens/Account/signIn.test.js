@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { STAND_IN_PASSWORD } from '../../../dev/fakes/standInApi';
 import { OCTAVIA, PROFILES } from '../../support/accounts';
 import { changeDevice, enterText, pressControl, renderApp } from '../../support/renderApp';
+import { SAVED_ROUTE } from '../Routes/routeFixtures';
 
 const MEMBER_RESPONSES = { 'GET /me': PROFILES.member, 'GET /me/vehicles': { items: [OCTAVIA] } };
 const STATION = { targetType: 'station', targetId: 'station-1' };
@@ -34,6 +35,18 @@ describe('sign-in', () => {
     await submitSignIn();
 
     expect(await screen.findByText('Škoda Octavia')).toBeOnTheScreen();
+  });
+
+  it('passes no favourite of the current account to the next one', async () => {
+    const { storage } = await renderApp({
+      role: 'member',
+      path: 'sign-in',
+      storedState: createStoredFavourites('added'),
+    });
+
+    await submitSignIn();
+
+    await waitFor(async () => expect(await storage.getItem('wegwart:favourites')).not.toContain('station-1'));
   });
 
   it('keeps the address after a wrong password', async () => {
@@ -80,6 +93,25 @@ describe('favourites', () => {
     await waitFor(() =>
       expect(api.getRequests('PATCH /me/favourites')).toMatchObject([{ body: { added: [STATION] } }]),
     );
+  });
+
+  it('lists a renamed route under its new name', async () => {
+    const entry = {
+      targetType: 'route',
+      targetId: SAVED_ROUTE.id,
+      name: 'Old name',
+      pendingChange: null,
+      changeNumber: 0,
+    };
+
+    await renderApp({
+      role: 'member',
+      path: 'favourites',
+      responses: { 'GET /me/routes': { items: [SAVED_ROUTE] } },
+      storedState: { favourites: { entries: [entry], changeCount: 0 } },
+    });
+
+    expect(await screen.findByText('To the palace')).toBeOnTheScreen();
   });
 
   it('sends a removal made offline once the connection is back', async () => {

@@ -19,6 +19,9 @@ function parseMemberNumber(text) {
       'is not up to 30 letters, digits and hyphens; in a spreadsheet, format the column as text',
     );
   }
+  if (!/\d/.test(memberNumber)) {
+    throw new ValueError('has no digit, so it is not a member number');
+  }
   return memberNumber;
 }
 

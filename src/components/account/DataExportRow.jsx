@@ -20,7 +20,9 @@ export default function DataExportRow() {
       return;
     }
     const fileName = `wegwart-${getViennaDate(data.exportedAt)}.json`;
-    await share.shareFile({ fileName, content: JSON.stringify(data, null, 2) });
+    await share
+      .shareFile({ fileName, content: JSON.stringify(data, null, 2) })
+      .catch(() => showSnackbar(t('account.export.failed')));
   }
 
   return (

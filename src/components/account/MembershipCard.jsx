@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import useFormatters from '../../hooks/useFormatters';
 import useToday from '../../hooks/useToday';
-import { formatMemberNumber, getMembershipState } from '../../utils/membership';
+import { formatMemberNumber, getMembershipState, isValidState } from '../../utils/membership';
+import { joinDetails } from '../../utils/text';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import BrandCard from './BrandCard';
@@ -16,7 +17,7 @@ export default function MembershipCard({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const state = getMembershipState(membership, useToday());
-  const isValid = state === 'active' || state === 'expiringSoon';
+  const isValid = isValidState(state);
   const date = membership.validUntil && formatDate(membership.validUntil);
   const details = [
     state === 'none' && email,
@@ -42,7 +43,7 @@ export default function MembershipCard({
             </ThemedText>
           )}
           <ThemedText variant="secondary" color="onHeaderVariant">
-            {details.filter(Boolean).join(' · ')}
+            {joinDetails(...details)}
           </ThemedText>
         </View>
         {onPress && <ThemedIcon name={isValid ? 'qrcode' : 'chevron-right'} size={30} color="onHeader" />}

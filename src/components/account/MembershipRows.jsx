@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useAccountQuery from '../../hooks/useAccountQuery';
-import useToday from '../../hooks/useToday';
 import useOwnVehicles from '../../hooks/useOwnVehicles';
+import useToday from '../../hooks/useToday';
 import { accountApi } from '../../services/accountApi';
 import { familyMemberApi } from '../../services/familyMemberApi';
 import { isCovered, isValidOn } from '../../utils/membership';

@@ -3,6 +3,7 @@ import ListRow from '../../components/common/ListRow';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import RowGroup from '../../components/common/RowGroup';
 import StateMessage from '../../components/common/StateMessage';
+import FavouritePrice from '../../components/favourites/FavouritePrice';
 import FavouriteStar from '../../components/favourites/FavouriteStar';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useFavouriteSummaries from '../../hooks/useFavouriteSummaries';
@@ -24,6 +25,7 @@ export default function FavouritesScreen({ navigation }) {
         icon={TARGET_ICONS[targetType]}
         title={name ?? typeName}
         subtitle={isGone ? t('account.favourites.gone') : (summary?.address ?? (name && typeName))}
+        trailing={targetType === 'station' && summary && <FavouritePrice station={summary} />}
         onPress={() => openFavourite(favourite)}
         action={<FavouriteStar targetType={targetType} targetId={targetId} name={name} />}
       />

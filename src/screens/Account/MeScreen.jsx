@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import FeedbackRow from '../../components/account/FeedbackRow';
 import MembershipCard from '../../components/account/MembershipCard';
 import MembershipRows from '../../components/account/MembershipRows';
@@ -14,15 +15,24 @@ import ThemedText from '../../components/common/ThemedText';
 import TabLayout from '../../components/layout/TabLayout';
 import useProfile from '../../hooks/useProfile';
 import useRemoteConfig from '../../hooks/useRemoteConfig';
+import { accountApi } from '../../services/accountApi';
+
+const SUMMARY_TAGS = ['Product', 'Vehicle', 'FamilyMember', 'PriceReport'];
 
 export default function MeScreen({ navigation }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const { supportEmail } = useRemoteConfig();
   const profileQuery = useProfile();
   const { isSignedIn, data: profile } = profileQuery;
 
+  function refreshAccount() {
+    dispatch(accountApi.util.invalidateTags(SUMMARY_TAGS));
+    return profileQuery.refetch();
+  }
+
   return (
-    <TabLayout onRefresh={profileQuery.refetch}>
+    <TabLayout onRefresh={refreshAccount}>
       <ThemedText role="heading" variant="tabTitle">
         {t('common.tabs.Me')}
       </ThemedText>

@@ -10,7 +10,7 @@ import DetailLayout from '../../components/layout/DetailLayout';
 import { SPACING } from '../../config/theme';
 import useProfile from '../../hooks/useProfile';
 import useToday from '../../hooks/useToday';
-import { formatMemberNumber, getMembershipState } from '../../utils/membership';
+import { formatMemberNumber, getMembershipState, isValidState } from '../../utils/membership';
 
 export default function MembershipCardScreen() {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export default function MembershipCardScreen() {
     return (
       <>
         <MembershipCard profile={profile} />
-        {(state === 'active' || state === 'expiringSoon') && (
+        {isValidState(state) && (
           <SurfaceCard style={styles.codeCard}>
             <MemberQrCode memberNumber={profile.memberNumber} />
             <ThemedText variant="headline" isCentered selectable>

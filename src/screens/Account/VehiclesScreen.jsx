@@ -8,6 +8,7 @@ import LicensePlate from '../../components/vehicles/LicensePlate';
 import { SPACING } from '../../config/theme';
 import useOwnVehicles from '../../hooks/useOwnVehicles';
 import { vehicleApi } from '../../services/vehicleApi';
+import { joinDetails } from '../../utils/text';
 import { getVehicleName } from '../../utils/vehicle';
 
 export default function VehiclesScreen({ navigation }) {
@@ -22,7 +23,7 @@ export default function VehiclesScreen({ navigation }) {
         key={vehicle.id}
         icon={vehicle.fuelType === 'electric' ? 'car-electric' : 'car'}
         title={name}
-        subtitle={[t(`common.fuelTypes.${vehicle.fuelType}`), vehicle.year].filter(Boolean).join(' · ')}
+        subtitle={joinDetails(t(`common.fuelTypes.${vehicle.fuelType}`), vehicle.year)}
         onPress={() => openForm(vehicle)}
         action={
           <DeleteAction

@@ -5,11 +5,11 @@ import QueryView from '../../components/common/QueryView';
 import RowGroup from '../../components/common/RowGroup';
 import SignInPrompt from '../../components/common/SignInPrompt';
 import StateMessage from '../../components/common/StateMessage';
+import FindStationButton from '../../components/fuel/FindStationButton';
 import PriceReportRow from '../../components/fuel/PriceReportRow';
 import UnregisterReporterButton from '../../components/fuel/UnregisterReporterButton';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useCachedQuery from '../../hooks/useCachedQuery';
-import useOpenMap from '../../hooks/useOpenMap';
 import useProfile from '../../hooks/useProfile';
 import { priceReportApi } from '../../services/priceReportApi';
 
@@ -17,7 +17,6 @@ const POLL_INTERVAL_MS = 30_000;
 
 export default function PriceReportsScreen({ navigation }) {
   const { t } = useTranslation();
-  const openMap = useOpenMap();
   const { data: profile, isSignedIn } = useProfile();
   const query = useCachedQuery(priceReportApi.endpoints.listOwnPriceReports, undefined, {
     skip: !isSignedIn,
@@ -35,20 +34,14 @@ export default function PriceReportsScreen({ navigation }) {
   }
 
   const isReporter = profile?.isReporter;
-  const footer =
-    profile &&
-    (isReporter ? (
-      <ActionButton
-        icon="gas-station"
-        label={t('fuel.reporter.findStation')}
-        onPress={() => openMap('fuel')}
-      />
-    ) : (
-      <ActionButton
-        label={t('fuel.reporter.title')}
-        onPress={() => navigation.navigate('ReporterRegistration')}
-      />
-    ));
+  const footer = isReporter ? (
+    <FindStationButton />
+  ) : (
+    <ActionButton
+      label={t('fuel.reporter.title')}
+      onPress={() => navigation.navigate('ReporterRegistration')}
+    />
+  );
 
   function renderReports({ items }) {
     if (items.length === 0) {
@@ -71,7 +64,7 @@ export default function PriceReportsScreen({ navigation }) {
   }
 
   return (
-    <DetailLayout title={t('fuel.reports.title')} footer={footer} onRefresh={query.refetch}>
+    <DetailLayout title={t('fuel.reports.title')} footer={profile && footer} onRefresh={query.refetch}>
       <QueryView query={query} area="fuel">
         {renderReports}
       </QueryView>

@@ -5,8 +5,8 @@ import NoticeBanner from '../../components/common/NoticeBanner';
 import RowGroup from '../../components/common/RowGroup';
 import SignInPrompt from '../../components/common/SignInPrompt';
 import StateMessage from '../../components/common/StateMessage';
+import FindStationButton from '../../components/fuel/FindStationButton';
 import DetailLayout from '../../components/layout/DetailLayout';
-import useOpenMap from '../../hooks/useOpenMap';
 import usePlatform from '../../hooks/usePlatform';
 import useProfile from '../../hooks/useProfile';
 import { priceReportApi } from '../../services/priceReportApi';
@@ -22,7 +22,6 @@ const TERM_ICONS = {
 export default function ReporterRegistrationScreen() {
   const { t } = useTranslation();
   const { haptics } = usePlatform();
-  const openMap = useOpenMap();
   const { data: profile, isSignedIn } = useProfile();
   const [registerReporter, registration] = priceReportApi.useRegisterReporterMutation();
   const title = t('fuel.reporter.title');
@@ -56,15 +55,8 @@ export default function ReporterRegistrationScreen() {
     );
   }
   if (profile?.isReporter || registration.isSuccess) {
-    const findButton = (
-      <ActionButton
-        icon="gas-station"
-        label={t('fuel.reporter.findStation')}
-        onPress={() => openMap('fuel')}
-      />
-    );
     return (
-      <DetailLayout title={title} footer={findButton}>
+      <DetailLayout title={title} footer={<FindStationButton />}>
         <StateMessage
           icon="check"
           tone="success"
