@@ -25,8 +25,9 @@ export default function useMapCamera({ startPosition, userPosition, zoom = CITY_
     camera => {
       hasMovedRef.current = true;
       const target = { lat: camera.lat, lng: camera.lng, zoom: camera.zoom ?? zoom };
-      mapRef.current?.moveTo(target);
+      // The estimate comes first, so that the map's own report replaces it.
       setViewport(estimateViewport(target, { width, height }));
+      mapRef.current?.moveTo(target);
     },
     [zoom, width, height],
   );

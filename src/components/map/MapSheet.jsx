@@ -1,5 +1,5 @@
 import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -21,6 +21,14 @@ export function getSheetInset(index) {
 /** The draggable sheet over a map. Its content scrolls in a BottomSheetScrollView or BottomSheetFlatList. */
 export default function MapSheet({ index, onChange, topInset, children }) {
   const { colors, shadows } = useTheme();
+  const sheetRef = useRef(null);
+  // The library overwrites its own position during render when its `index` prop changes, so that prop stays constant.
+  const [initialIndex] = useState(index);
+
+  useEffect(() => {
+    sheetRef.current.snapToIndex(index);
+  }, [index]);
+
   return (
     <HandleContext value={{ index, onChange }}>
       <BottomSheet
@@ -28,7 +36,8 @@ export default function MapSheet({ index, onChange, topInset, children }) {
         accessible={false}
         accessibilityRole={null}
         accessibilityLabel={null}
-        index={index}
+        ref={sheetRef}
+        index={initialIndex}
         onChange={onChange}
         snapPoints={SNAP_POINTS}
         topInset={topInset}
