@@ -5,7 +5,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import SnackbarHost from './src/components/common/SnackbarHost';
 import AppearanceProvider from './src/components/layout/AppearanceProvider';
-import RootErrorBoundary from './src/components/layout/RootErrorBoundary';
+import RenderErrorBoundary from './src/components/layout/RenderErrorBoundary';
 import { PlatformContext } from './src/hooks/usePlatform';
 import AppNavigator from './src/navigation/AppNavigator';
 import { connectStoreToDevice, createStore } from './src/store/createStore';
@@ -22,9 +22,9 @@ export default function App({ platform, children }) {
           <StoreProvider store={store}>
             <PersistGate persistor={persistor}>
               <AppearanceProvider>
-                <RootErrorBoundary>
+                <RenderErrorBoundary>
                   <AppNavigator />
-                </RootErrorBoundary>
+                </RenderErrorBoundary>
                 <SnackbarHost />
                 {children}
               </AppearanceProvider>

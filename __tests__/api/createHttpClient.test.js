@@ -61,6 +61,25 @@ it('stays signed in when the refresh response is lost', async () => {
   expect(response.status).toBe(200);
 });
 
+it('keeps the tokens when foreign JSON answers the refresh', async () => {
+  const { client, device } = await createClientEnvironment();
+  device.setState({ network: 'foreignJson' });
+
+  await expect(client.refreshAccessToken()).rejects.toThrow('expected shape');
+
+  expect(device.state.tokens.refreshToken).toBe('refresh-1');
+});
+
+it('sends a request without a token when the keychain is unreadable', async () => {
+  const { api, client, platform } = await createClientEnvironment();
+  platform.keychain.getTokens = () => Promise.reject(new Error('Decryption failed'));
+  api.setResponse('GET /zone-cities', { items: [] });
+
+  const response = await client.request({ url: '/zone-cities' });
+
+  expect(response.status).toBe(200);
+});
+
 it('discards a refresh that answers after sign-out', async () => {
   const { client, device } = await createClientEnvironment();
   await client.getTokens();
@@ -75,6 +94,7 @@ it('discards a refresh that answers after sign-out', async () => {
 it.each([
   ['offline', 'offline'],
   ['captivePortal', 'offline'],
+  ['foreignJson', 'offline'],
   ['timeout', 'timeout'],
 ])('reports the network state %s as %s', async (network, expectedCode) => {
   const { device, requestProfile } = await createClientEnvironment();

@@ -3,8 +3,12 @@ import { createEmitter } from './createEmitter';
 const DEFAULT_STATE = {
   languageCode: 'de',
   colorScheme: 'light',
+  fontScale: 1,
   isAppActive: true,
-  /** `online`, `offline`, `slow`, `timeout` (no answer), `lostResponse` (the server acts, the answer is lost) or `captivePortal`. */
+  /**
+   * `online`, `offline`, `slow`, `timeout` (no answer), `lostResponse` (the server acts, the answer is lost),
+   * `captivePortal` (an HTML page answers) or `foreignJson` (valid JSON of the wrong shape answers).
+   */
   network: 'online',
   isLocationServiceOn: true,
   /** Null means that there is no GPS fix. */

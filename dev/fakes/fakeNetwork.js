@@ -17,6 +17,9 @@ export function createFakeHttpAdapter(device) {
     if (network === 'captivePortal') {
       return { status: 200, headers: {}, data: '<html><body>Hotspot login</body></html>', config };
     }
+    if (network === 'foreignJson') {
+      return { status: 200, headers: {}, data: { status: 'login_required' }, config };
+    }
     if (network === 'slow') {
       await waitForDelay(SLOW_NETWORK_DELAY_MS);
     }

@@ -9,6 +9,7 @@ import App from '../../App';
 import { signIn, signOut } from '../../src/services/sessionApi';
 import { createPreviewDevice, createPreviewPlatform } from './createPreviewPlatform';
 import { startBackgroundTasks } from './backgroundTasks';
+import { applyTextScale } from './textScale';
 
 const device = createPreviewDevice();
 const platform = createPreviewPlatform(device);
@@ -28,6 +29,7 @@ function PreviewBridge() {
 }
 
 document.fonts.add(await new FontFace('MaterialDesignIcons', `url(${iconFontUrl})`).load());
+applyTextScale(device.state.fontScale);
 startBackgroundTasks(platform);
 createRoot(document.getElementById('root')).render(
   <App platform={platform}>

@@ -7,6 +7,7 @@ const VARIANTS = {
   'de-dark': { languageCode: 'de', colorScheme: 'dark', width: 390 },
   'en-light': { languageCode: 'en', colorScheme: 'light', width: 390 },
   'de-narrow': { languageCode: 'de', colorScheme: 'light', width: 320 },
+  'de-large-text': { languageCode: 'de', colorScheme: 'light', width: 390, fontScale: 2 },
 };
 const variantNames = process.env.SCREENSHOT_VARIANTS?.split(',') ?? Object.keys(VARIANTS);
 

@@ -16,6 +16,7 @@ async function sendRequest(request, { extra, signal }) {
 
 export const baseApi = createApi({
   baseQuery: sendRequest,
+  catchSchemaFailure: () => ({ code: 'server_unavailable' }),
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: FRESH_RESPONSE_SECONDS,

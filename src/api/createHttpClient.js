@@ -1,18 +1,21 @@
 import axios from 'axios';
 import { REQUEST_TIMEOUT_MS } from '../config/constants';
 import { isServerError } from './apiError';
+import { hasExpectedShape } from './responseShape';
 
 const NO_CONTENT_STATUS = 204;
 
 const hasErrorCode = (error, code) => isServerError(error.response) && error.response.data.code === code;
 
-/** A captive portal or a cut-off response arrives as 200 with a body that is not JSON. */
-function requireJsonBody(response) {
-  if (
-    response.status !== NO_CONTENT_STATUS &&
-    (typeof response.data !== 'object' || response.data === null)
-  ) {
-    throw new axios.AxiosError('The response body is not JSON', axios.AxiosError.ERR_BAD_RESPONSE);
+/** A captive portal, a proxy or a cut-off response can answer 200 with a body that is not ours. */
+function requireExpectedBody(response) {
+  const { status, config, data } = response;
+  const isObject = typeof data === 'object' && data !== null;
+  if (status !== NO_CONTENT_STATUS && !(isObject && hasExpectedShape(config, data))) {
+    throw new axios.AxiosError(
+      `The response body of ${config.url} does not have the expected shape`,
+      axios.AxiosError.ERR_BAD_RESPONSE,
+    );
   }
   return response;
 }
@@ -24,7 +27,7 @@ function createAxiosInstance({ apiBaseUrl, httpAdapter }) {
     timeout: REQUEST_TIMEOUT_MS,
     transitional: { clarifyTimeoutError: true },
   });
-  instance.interceptors.response.use(requireJsonBody);
+  instance.interceptors.response.use(requireExpectedBody);
   return instance;
 }
 
@@ -38,7 +41,8 @@ export function createHttpClient({ platform, onSessionExpired }) {
 
   async function getTokens() {
     if (storedTokens === undefined) {
-      const keychainTokens = await keychain.getTokens();
+      // An unreadable keychain must not block guest features or a new sign-in.
+      const keychainTokens = await keychain.getTokens().catch(() => null);
       // A sign-in or sign-out during the read is newer than what was read.
       storedTokens = storedTokens === undefined ? keychainTokens : storedTokens;
     }

@@ -5,7 +5,7 @@ import { object } from 'yup';
 import { caseApi } from '../services/caseApi';
 import { callbackNumberEntered, selectAbroadDraft } from '../store/slices/abroadSlice';
 import { phoneNumberSchema } from '../utils/phoneNumber';
-import useCurrentPosition from './useCurrentPosition';
+import useRecentPosition from './useRecentPosition';
 import useFormatters from './useFormatters';
 import useFormSubmit from './useFormSubmit';
 
@@ -16,7 +16,7 @@ export default function useAbroadRequest(profile) {
   const dispatch = useDispatch();
   const draft = useSelector(selectAbroadDraft);
   const { formatPhoneNumber } = useFormatters();
-  const { position } = useCurrentPosition({ maximumAgeMs: 0 });
+  const position = useRecentPosition();
   const [requestHelp] = caseApi.useRequestHelpAbroadMutation();
   const form = useForm({
     resolver: yupResolver(callbackSchema),

@@ -1,9 +1,10 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 import { sendBreakdownRequest } from '../services/breakdownDraft';
-import { draftEdited, selectBreakdownDraft } from '../store/slices/breakdownSlice';
+import { draftEdited, selectBreakdownDraft, selectDraftSavedAtMs } from '../store/slices/breakdownSlice';
+import { selectIsOnline } from '../store/slices/deviceSlice';
 import { breakdownRequestSchema } from '../utils/breakdownRequest';
 import useAssistanceCases from './useAssistanceCases';
 import useFormatters from './useFormatters';
@@ -12,22 +13,24 @@ import useGpsPin from './useGpsPin';
 
 const EMPTY_VALUES = { pin: null, locationDescription: '', category: '', vehicleId: '', note: '' };
 
-/** The request form and its draft. `failure` is the ApiError of the last attempt, until `dismissFailure()`. */
+/** The request form and its draft. `failure` is `{ error, wasOnline }` of the last attempt, until `dismissFailure()`. */
 export default function useBreakdownRequest({ profile, onSent }) {
   const dispatch = useDispatch();
-  const draft = useSelector(selectBreakdownDraft);
+  const store = useStore();
+  const draftSavedAtMs = useSelector(selectDraftSavedAtMs);
+  const hasDraft = draftSavedAtMs !== null;
   const { breakdownCases } = useAssistanceCases();
   const { formatPhoneNumber } = useFormatters();
   const [failure, setFailure] = useState(null);
   const knownPhone = profile.phone ?? breakdownCases[0]?.phone;
   const form = useForm({
     resolver: yupResolver(breakdownRequestSchema),
-    defaultValues: draft?.values ?? {
+    defaultValues: selectBreakdownDraft(store.getState())?.values ?? {
       ...EMPTY_VALUES,
       phone: knownPhone ? formatPhoneNumber(knownPhone) : '',
     },
   });
-  const location = useGpsPin(form, { hasDraft: draft !== null });
+  const location = useGpsPin(form, { hasDraft });
 
   useEffect(
     () =>
@@ -40,11 +43,12 @@ export default function useBreakdownRequest({ profile, onSent }) {
   );
 
   async function sendValues(values) {
+    const wasOnline = selectIsOnline(store.getState());
     try {
       onSent(await dispatch(sendBreakdownRequest(values)));
     } catch (error) {
       const isShownAtField = Object.keys(error.fields ?? {}).some(name => name in values);
-      setFailure(isShownAtField ? null : error);
+      setFailure(isShownAtField ? null : { error, wasOnline });
       throw error;
     }
   }
@@ -57,5 +61,14 @@ export default function useBreakdownRequest({ profile, onSent }) {
     setFailure(null);
   }
 
-  return { form, draft, location, submitForm, isSubmitting, failure, dismissFailure: () => setFailure(null) };
+  return {
+    form,
+    hasDraft,
+    draftSavedAtMs,
+    location,
+    submitForm,
+    isSubmitting,
+    failure,
+    dismissFailure: () => setFailure(null),
+  };
 }

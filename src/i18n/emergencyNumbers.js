@@ -1,4 +1,4 @@
-const EUROPEAN_EMERGENCY = { service: 'european', number: '112' };
+export const EUROPEAN_EMERGENCY_NUMBER = '112';
 
 const listServices = (ambulance, police, fire) => [
   { service: 'ambulance', number: ambulance },
@@ -37,7 +37,7 @@ export const EMERGENCY_COUNTRY_CODES = Object.keys(NATIONAL_NUMBERS);
 export function getEmergencyNumbers(countryCode) {
   const nationalNumbers = NATIONAL_NUMBERS[countryCode] ?? [];
   return [
-    EUROPEAN_EMERGENCY,
-    ...nationalNumbers.filter(({ number }) => number !== EUROPEAN_EMERGENCY.number),
+    { service: 'european', number: EUROPEAN_EMERGENCY_NUMBER },
+    ...nationalNumbers.filter(({ number }) => number !== EUROPEAN_EMERGENCY_NUMBER),
   ];
 }

@@ -1,6 +1,8 @@
+import { array, object } from 'yup';
 import { baseApi } from '../api/baseApi';
 import { abroadMessageSent, casesReceived, casesRemoved, selectCases } from '../store/slices/casesSlice';
 import { selectAccountEmail } from '../store/slices/sessionSlice';
+import { assistanceCaseSchema } from '../utils/assistanceCaseSchema';
 
 /** @typedef {import('../api/schema').components['schemas']['BreakdownCase']} BreakdownCase */
 /** @typedef {import('../api/schema').components['schemas']['AbroadCase']} AbroadCase */
@@ -48,6 +50,7 @@ const getTagsAfterFailure = (result, error) => (error ? ['CaseList', 'Profile'] 
 
 const defineCaseMutation = (caseType, query) => ({
   query,
+  responseSchema: assistanceCaseSchema,
   invalidatesTags: getTagsAfterFailure,
   onQueryStarted: (argument, lifecycle) => storeCase(caseType, lifecycle),
 });
@@ -57,11 +60,13 @@ export const caseApi = baseApi.enhanceEndpoints({ addTagTypes: ['Case', 'CaseLis
   endpoints: builder => ({
     listCases: builder.query({
       query: caseType => `/${caseType}`,
+      responseSchema: object({ items: array(assistanceCaseSchema) }).strict(),
       providesTags: ['CaseList'],
       onQueryStarted: storeCaseList,
     }),
     getCase: builder.query({
       query: ({ caseType, caseId }) => getCasePath(caseType, caseId),
+      responseSchema: assistanceCaseSchema,
       providesTags: ['Case'],
       onQueryStarted: ({ caseType }, lifecycle) => storeCase(caseType, lifecycle),
     }),

@@ -16,6 +16,7 @@ import sessionSlice from './slices/sessionSlice';
 import settingsSlice from './slices/settingsSlice';
 import snackbarSlice from './slices/snackbarSlice';
 import trafficSlice from './slices/trafficSlice';
+import { mergeStoredState } from './storedState';
 
 /** Raise it together with a redux-persist `migrate` function whenever a stored slice changes its shape. */
 const STORAGE_FORMAT_VERSION = 1;
@@ -31,6 +32,7 @@ export function createRootReducer(storage) {
         version: STORAGE_FORMAT_VERSION,
         storage,
         timeout: 0,
+        stateReconciler: mergeStoredState,
         ...options,
       },
       slice.reducer,

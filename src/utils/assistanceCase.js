@@ -22,7 +22,8 @@ export function isOutdatedUpdate(knownCase, receivedCase) {
 export const compareNewestFirst = (first, second) =>
   Date.parse(second.createdAt) - Date.parse(first.createdAt);
 
-const findLastAgentMessage = ({ messages = [] }) => messages.filter(entry => entry.sender === 'agent').at(-1);
+export const findLastAgentMessage = ({ messages = [] }) =>
+  messages.filter(entry => entry.sender === 'agent').at(-1);
 
 /** What a notification should report: `{ agentMessage }`, `{ state }` or null. */
 export function findNotableChange(previousCase, currentCase) {

@@ -50,6 +50,14 @@ export function findPinProblem(pin, nowMs) {
   return !pin.isConfirmed && pin.accuracyMeters > MAX_UNCONFIRMED_ACCURACY_METERS ? 'inaccurate' : null;
 }
 
+/** Whether `fix` replaces `pin`. The user's own choice stays, and an inaccurate pin gives way only to a better fix. */
+export function shouldAdoptFix(pin, fix, nowMs) {
+  if (pin.isConfirmed) {
+    return false;
+  }
+  return findPinProblem(pin, nowMs) !== 'inaccurate' || fix.accuracyMeters < pin.accuracyMeters;
+}
+
 export const breakdownDetailsSchema = object({
   pin: mixed()
     .nullable()

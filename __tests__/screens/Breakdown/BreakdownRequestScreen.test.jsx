@@ -1,29 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { OCTAVIA } from '../../support/accounts';
+import { listSentBodies, openForm, submitRequest, submitWithNetwork } from '../../support/breakdownForm';
 import { changeDevice, enterText, pressControl, renderApp, restartApp } from '../../support/renderApp';
 
 const HOUR_MS = 3_600_000;
-
-async function openForm(options) {
-  const environment = await renderApp({ role: 'member', path: 'breakdown', ...options });
-  await screen.findAllByText(/Octavia/);
-  return environment;
-}
-
-async function submitRequest() {
-  await pressControl('Battery', 'radio');
-  await pressControl('Request help');
-}
-
-async function submitWithNetwork(network) {
-  const environment = await openForm();
-  await changeDevice(environment.device, { network });
-  await submitRequest();
-  await screen.findByRole('button', { name: 'Send again' });
-  return environment;
-}
-
-const listSentBodies = api => api.getRequests('POST /breakdown').map(request => request.body);
 
 describe('gates', () => {
   it('Acceptance check 5: Expired member', async () => {
@@ -75,6 +56,42 @@ describe('form', () => {
 
     await screen.findByText('Arrival time pending');
     expect(listSentBodies(api)).toHaveLength(1);
+  });
+
+  it('replaces an inaccurate first fix with a better one', async () => {
+    const { device } = await openForm({ device: { accuracyMeters: 350 } });
+    await screen.findByText(/position is inaccurate/);
+
+    await changeDevice(device, { accuracyMeters: 12 });
+
+    expect(await screen.findByText(/12\sm/)).toBeOnTheScreen();
+  });
+
+  it('asks before it discards a chosen category', async () => {
+    await openForm();
+    await pressControl('Tyre', 'radio');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  });
+
+  it('closes without a question when the user has entered nothing', async () => {
+    await openForm();
+    await screen.findByText(/12\sm/);
+
+    await pressControl('Back');
+
+    expect(screen.queryByRole('button', { name: 'Request help' })).toBeNull();
+  });
+
+  it('speaks a missing category to the screen reader', async () => {
+    await openForm();
+
+    await pressControl('Request help');
+
+    const { children: errorText } = (await screen.findByRole('alert')).props;
+    await waitFor(() => expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(errorText));
   });
 
   it('sends the road alone when there is no GPS and no map', async () => {

@@ -1,13 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { emitCaseChange } from '../../../dev/fakes/fakePushService';
-import {
-  changeDevice,
-  enterText,
-  pressControl,
-  renderApp,
-  restartApp,
-  startApp,
-} from '../../support/renderApp';
+import { openForm, submitRequest, submitWithNetwork } from '../../support/breakdownForm';
+import { changeDevice, enterText, pressControl, restartApp, startApp } from '../../support/renderApp';
 import { createTestEnvironment } from '../../support/testEnvironment';
 
 const NOW_MS = Date.parse('2027-01-12T08:41:00Z');
@@ -51,11 +45,9 @@ async function openApp({ path = 'breakdown/case-1', ...caseFields } = {}) {
   return environment;
 }
 
-async function submitRequest() {
-  const environment = await renderApp({ role: 'member', path: 'breakdown' });
-  await screen.findByText(/Octavia/);
-  await pressControl('Battery', 'radio');
-  await pressControl('Request help');
+async function openNewCase() {
+  const environment = await openForm();
+  await submitRequest();
   await screen.findByText('Arrival time pending');
   await waitForLiveUpdates(environment);
   return environment;
@@ -67,7 +59,7 @@ function pushUpdate({ api, device }, changes) {
 
 describe('live status', () => {
   it('Acceptance check 6: Breakdown status, by push', async () => {
-    const environment = await submitRequest();
+    const environment = await openNewCase();
 
     await pushUpdate(environment, DISPATCH);
 
@@ -77,7 +69,7 @@ describe('live status', () => {
 
   it('Acceptance check 6: Breakdown status, by polling alone', async () => {
     const timerCallbacks = recordTimerCallbacks(30_000);
-    const { api } = await submitRequest();
+    const { api } = await openNewCase();
     await waitFor(() => expect(timerCallbacks).not.toEqual([]));
     api.cases.updateCase('case-1', DISPATCH);
 
@@ -85,6 +77,19 @@ describe('live status', () => {
     await act(async () => pollCase());
 
     expect(await screen.findByText('Arrival about 09:59')).toBeOnTheScreen();
+  });
+
+  it('finds a request whose response was lost by polling', async () => {
+    const timerCallbacks = recordTimerCallbacks(30_000);
+    const { device } = await submitWithNetwork('lostResponse');
+    await waitFor(() => expect(timerCallbacks).not.toEqual([]));
+
+    await changeDevice(device, { network: 'online' });
+
+    await waitFor(() => {
+      timerCallbacks.splice(0).forEach(pollCases => pollCases());
+      expect(screen.getByText('Arrival time pending')).toBeOnTheScreen();
+    });
   });
 
   it('refreshes on return to the foreground', async () => {

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { emitCaseChange } from '../../../dev/fakes/fakePushService';
 import { changeDevice, enterText, pressControl, renderApp, restartApp } from '../../support/renderApp';
 
 const UDINE = { lat: 46.0711, lng: 13.2346 };
@@ -24,9 +25,9 @@ const OPEN_CASE = {
 const renderQuestions = () =>
   renderApp({ role: 'travelMember', path: 'abroad', device: { position: UDINE } });
 
-function renderThread(abroadCase = OPEN_CASE) {
+function renderThread(abroadCase = OPEN_CASE, path = 'abroad/case-1') {
   const responses = { 'GET /abroad': { items: [abroadCase] }, 'GET /abroad/case-1': abroadCase };
-  return renderApp({ role: 'travelMember', path: 'abroad/case-1', responses });
+  return renderApp({ role: 'travelMember', path, responses });
 }
 
 async function giveAnswers(...answers) {
@@ -147,4 +148,24 @@ it('offers no reply in a closed case', async () => {
   await screen.findByText(/Your case is closed/);
 
   expect(screen.queryByLabelText('Your message')).toBeNull();
+});
+
+it("notifies of an agent's message elsewhere in the app and opens the thread on a tap", async () => {
+  const { device } = await renderThread(OPEN_CASE, 'help');
+  await waitFor(() => expect(device.state.isPushRegistered).toBe(true));
+  const sentAt = new Date().toISOString();
+  const message = {
+    id: 'message-1',
+    sender: 'agent',
+    senderName: 'Eva',
+    text: 'A tow truck is coming.',
+    sentAt,
+  };
+  const answeredCase = { ...OPEN_CASE, messages: [message], version: 2, updatedAt: sentAt };
+
+  await act(async () => emitCaseChange(device, 'abroad', answeredCase));
+  expect(device.state.shownNotifications).toMatchObject([{ body: 'A tow truck is coming.' }]);
+  await act(async () => device.notificationPresses.emit(device.state.shownNotifications[0].url));
+
+  expect(await screen.findByText('A tow truck is coming.')).toBeOnTheScreen();
 });

@@ -23,6 +23,7 @@ const NETWORKS = {
   Timeouts: 'timeout',
   'Responses get lost': 'lostResponse',
   'Captive portal': 'captivePortal',
+  'Garbled responses': 'foreignJson',
 };
 
 export default function DeviceControl({ device, state, restartApp }) {
@@ -61,6 +62,11 @@ export default function DeviceControl({ device, state, restartApp }) {
           label="Theme"
           options={{ Light: 'light', Dark: 'dark' }}
           {...bindControl('colorScheme', device.setState)}
+        />
+        <SelectControl
+          label="Text size"
+          options={{ '100 %': 1, '150 %': 1.5, '200 %': 2 }}
+          {...bindControl('fontScale', changeAndRestart)}
         />
         <SelectControl
           label="Language"

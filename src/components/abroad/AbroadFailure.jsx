@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { isUnreachable } from '../../api/apiError';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useOwnVehicles from '../../hooks/useOwnVehicles';
 import ReadOutPositionCard from '../breakdown/ReadOutPositionCard';
 import ActionButton from '../common/ActionButton';
@@ -16,6 +17,8 @@ export default function AbroadFailure({ request, memberNumber }) {
   const { t } = useTranslation();
   const vehicles = useOwnVehicles().data?.items ?? [];
   const { answers, position, error, errorText, isSubmitting, submitForm, dismissError } = request;
+  const text = isUnreachable(error) ? t('abroad.failure.text') : errorText;
+  useAnnouncement(isSubmitting ? null : text);
   return (
     <DetailLayout
       title={t('abroad.title')}
@@ -34,7 +37,7 @@ export default function AbroadFailure({ request, memberNumber }) {
         icon="cloud-off-outline"
         tone="error"
         title={t('abroad.failure.title')}
-        text={isUnreachable(error) ? t('abroad.failure.text') : errorText}
+        text={text}
         isPlain
       />
       <AbroadLineButton />

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import useAbroadReplies from '../../hooks/useAbroadReplies';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useCaseTexts from '../../hooks/useCaseTexts';
 import useExternalApps from '../../hooks/useExternalApps';
 import useRemoteConfig from '../../hooks/useRemoteConfig';
-import { isOpenCase } from '../../utils/assistanceCase';
+import { findLastAgentMessage, isOpenCase } from '../../utils/assistanceCase';
 import { joinDetails } from '../../utils/text';
 import LiveUpdateNote from '../breakdown/LiveUpdateNote';
 import ActionButton from '../common/ActionButton';
@@ -28,17 +29,15 @@ const STATE_LOOKS = {
 export default function CaseThread({ query }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { getStateText } = useCaseTexts();
+  const { getStateText, getReferenceText } = useCaseTexts();
   const { abroadPhone } = useRemoteConfig();
   const { callNumber } = useExternalApps();
   const abroadCase = query.data;
   const isOpen = isOpenCase(abroadCase);
   const { unsentMessages, sendMessage, submitReply } = useAbroadReplies(abroadCase.id);
+  useAnnouncement(findLastAgentMessage(abroadCase)?.text);
 
-  const stateText = joinDetails(
-    getStateText('abroad', abroadCase),
-    t('breakdown.reference', { reference: abroadCase.reference }),
-  );
+  const stateText = joinDetails(getStateText('abroad', abroadCase), getReferenceText(abroadCase));
   const pinnedContent = (
     <>
       {abroadCase.hasInjuries && abroadCase.state === 'open' && (

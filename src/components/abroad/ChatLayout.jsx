@@ -15,7 +15,6 @@ export default function ChatLayout({ pinnedContent, children, ...layoutProps }) 
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
-        aria-live="polite"
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={scrollToEnd}
         onLayout={scrollToEnd}

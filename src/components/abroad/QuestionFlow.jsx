@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import useAbroadRequest from '../../hooks/useAbroadRequest';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { lastAnswerRemoved, questionAnswered } from '../../store/slices/abroadSlice';
 import { getNextQuestion, QUESTIONS } from '../../utils/abroadRequest';
 import ActionButton from '../common/ActionButton';
@@ -41,6 +42,9 @@ export default function QuestionFlow({ profile }) {
   const request = useAbroadRequest(profile);
   const { answers, position } = request;
   const question = getNextQuestion(answers);
+  const sendPrompt = t(position ? 'abroad.sendPrompt' : 'abroad.sendPromptWithoutPosition');
+  const prompt = question ? t(`abroad.questions.${question}`) : sendPrompt;
+  useAnnouncement(prompt);
 
   if (request.error) {
     return <AbroadFailure request={request} memberNumber={profile.memberNumber} />;
@@ -75,12 +79,11 @@ export default function QuestionFlow({ profile }) {
         : t('abroad.notSentYet')}
     </ThemedText>
   );
-  const sendPrompt = t(position ? 'abroad.sendPrompt' : 'abroad.sendPromptWithoutPosition');
 
   return (
     <ChatLayout pinnedContent={pinnedContent} footer={footer}>
       <AnswerBubbles answers={answers} />
-      <ChatBubble text={question ? t(`abroad.questions.${question}`) : sendPrompt} />
+      <ChatBubble text={prompt} />
     </ChatLayout>
   );
 }

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import useCaseTexts from '../../hooks/useCaseTexts';
 import useFormatters from '../../hooks/useFormatters';
 import { isAwaitingPatrol } from '../../utils/breakdownStatus';
+import { joinDetails } from '../../utils/text';
 import ThemedText from '../common/ThemedText';
 
 function ArrivalFigure({ breakdownCase, nowMs }) {
@@ -34,17 +36,18 @@ function ArrivalFigure({ breakdownCase, nowMs }) {
 
 /** The state of an open case and, while the patrol is awaited, its arrival time. */
 export default function CaseHeadline({ breakdownCase, nowMs }) {
-  const { getStateText } = useCaseTexts();
+  const { getStateText, getArrivalText } = useCaseTexts();
+  const stateText = getStateText('breakdown', breakdownCase);
+  useAnnouncement(joinDetails(stateText, getArrivalText(breakdownCase)));
   const isAwaited = isAwaitingPatrol(breakdownCase);
   return (
     <View>
       <ThemedText
         role="heading"
-        aria-live="polite"
         variant={isAwaited ? 'body' : 'tabTitle'}
         color={isAwaited ? 'onSurfaceVariant' : 'onSurface'}
       >
-        {getStateText('breakdown', breakdownCase)}
+        {stateText}
       </ThemedText>
       {isAwaited && <ArrivalFigure breakdownCase={breakdownCase} nowMs={nowMs} />}
     </View>

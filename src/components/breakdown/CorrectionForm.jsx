@@ -1,11 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import useFormatters from '../../hooks/useFormatters';
 import useFormSubmit from '../../hooks/useFormSubmit';
 import useGpsPin from '../../hooks/useGpsPin';
+import { useReturnResult } from '../../hooks/useScreenResult';
 import useSnackbar from '../../hooks/useSnackbar';
 import { caseApi } from '../../services/caseApi';
 import { draftDiscarded } from '../../store/slices/breakdownSlice';
@@ -20,7 +20,7 @@ import PinCard from './PinCard';
 export default function CorrectionForm({ breakdownCase }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const returnToStatus = useReturnResult();
   const showSnackbar = useSnackbar();
   const { formatPhoneNumber } = useFormatters();
   const [correctCase] = caseApi.useCorrectBreakdownCaseMutation();
@@ -41,7 +41,7 @@ export default function CorrectionForm({ breakdownCase }) {
     await correctCase({ caseId: breakdownCase.id, data }).unwrap();
     dispatch(draftDiscarded());
     showSnackbar(t('breakdown.correction.sent'));
-    navigation.goBack();
+    returnToStatus();
   }
   const { submitForm, isSubmitting, errorText } = useFormSubmit(form, sendValues, 'breakdown');
 

@@ -4,7 +4,7 @@ import useFormatters from '../../hooks/useFormatters';
 import ConfirmDialog from '../common/ConfirmDialog';
 import NoticeBanner from '../common/NoticeBanner';
 
-export default function DraftNotice({ draft, onDiscard }) {
+export default function DraftNotice({ savedAtMs, onDiscard }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const [isAsking, setIsAsking] = useState(false);
@@ -12,7 +12,7 @@ export default function DraftNotice({ draft, onDiscard }) {
     <>
       <NoticeBanner
         icon="file-clock-outline"
-        text={t('breakdown.draft.notice', { time: formatDateTime(draft.savedAtMs) })}
+        text={t('breakdown.draft.notice', { time: formatDateTime(savedAtMs) })}
         actionLabel={t('common.discard.confirm')}
         onAction={() => setIsAsking(true)}
       />

@@ -7,7 +7,7 @@ import useAssistanceCases from '../../hooks/useAssistanceCases';
 import useCaseTexts from '../../hooks/useCaseTexts';
 import useFormatters from '../../hooks/useFormatters';
 import useNow from '../../hooks/useNow';
-import { selectBreakdownDraft } from '../../store/slices/breakdownSlice';
+import { selectDraftSavedAtMs } from '../../store/slices/breakdownSlice';
 import { selectIsSignedIn } from '../../store/slices/sessionSlice';
 import { findDelayType } from '../../utils/breakdownStatus';
 import ListRow from '../common/ListRow';
@@ -39,8 +39,8 @@ export default function OpenCaseCard() {
   const { getStateText } = useCaseTexts();
   const { openBreakdownCase, openAbroadCase } = useAssistanceCases();
   const isSignedIn = useSelector(selectIsSignedIn);
-  const draft = useSelector(selectBreakdownDraft);
-  const hasUnsentDraft = isSignedIn && draft !== null && !openBreakdownCase;
+  const draftSavedAtMs = useSelector(selectDraftSavedAtMs);
+  const hasUnsentDraft = isSignedIn && draftSavedAtMs !== null && !openBreakdownCase;
   if (!openBreakdownCase && !openAbroadCase && !hasUnsentDraft) {
     return null;
   }
@@ -52,7 +52,7 @@ export default function OpenCaseCard() {
           icon="cloud-off-outline"
           tone="error"
           title={t('breakdown.draft.cardTitle')}
-          subtitle={t('breakdown.draft.cardText', { time: formatDateTime(draft.savedAtMs) })}
+          subtitle={t('breakdown.draft.cardText', { time: formatDateTime(draftSavedAtMs) })}
           onPress={() => navigation.navigate('BreakdownRequest')}
         />
       )}

@@ -1,8 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { isUnreachable } from '../../api/apiError';
-import { selectIsOnline } from '../../store/slices/deviceSlice';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import { getErrorText } from '../../utils/errorText';
 import ActionButton from '../common/ActionButton';
 import IconAction from '../common/IconAction';
@@ -15,11 +14,17 @@ import ReadOutPositionCard from './ReadOutPositionCard';
 /** What replaces the form when the server has not confirmed `request`, a result of `useBreakdownRequest`. */
 export default function RequestFailure({ request, memberNumber }) {
   const { t } = useTranslation();
-  const isOnline = useSelector(selectIsOnline);
   const { form, failure, submitForm, isSubmitting, dismissFailure } = request;
   const [pin, description] = useWatch({ control: form.control, name: ['pin', 'locationDescription'] });
-  const unreachableText = t(isOnline ? 'breakdown.failure.noAnswer' : 'breakdown.failure.offline');
-  const causeText = isUnreachable(failure) ? unreachableText : getErrorText(t, failure, 'breakdown');
+  const { error, wasOnline } = failure;
+  // With a signal, the request may have arrived although its response did not.
+  const mayHaveArrived = wasOnline && isUnreachable(error);
+  const title = t(mayHaveArrived ? 'breakdown.failure.unconfirmedTitle' : 'breakdown.failure.title');
+  const unreachableText = t(wasOnline ? 'breakdown.failure.noAnswer' : 'breakdown.failure.offline');
+  const causeText = isUnreachable(error) ? unreachableText : getErrorText(t, error, 'breakdown');
+  const text = `${causeText} ${t('breakdown.failure.advice')}`;
+  useAnnouncement(isSubmitting ? null : `${title}. ${text}`);
+
   return (
     <DetailLayout
       title={t('breakdown.title')}
@@ -34,15 +39,7 @@ export default function RequestFailure({ request, memberNumber }) {
         />
       }
     >
-      <StateMessage
-        icon="cloud-off-outline"
-        tone="error"
-        title={t(
-          failure.code === 'timeout' ? 'breakdown.failure.unconfirmedTitle' : 'breakdown.failure.title',
-        )}
-        text={`${causeText} ${t('breakdown.failure.advice')}`}
-        isPlain
-      />
+      <StateMessage icon="cloud-off-outline" tone="error" title={title} text={text} isPlain />
       <ClubCallButton />
       <ReadOutPositionCard position={pin} description={description} memberNumber={memberNumber} />
       <EmergencyNumberList />

@@ -21,7 +21,7 @@ export default function RequestFlow({ profile, isFinished, onSent, onRestart }) 
   return (
     <>
       <RequestForm request={request} onDiscardDraft={discardDraft} />
-      {!request.draft && !isFinished && <DiscardGuard control={request.form.control} />}
+      {!request.hasDraft && !isFinished && <DiscardGuard control={request.form.control} />}
     </>
   );
 }

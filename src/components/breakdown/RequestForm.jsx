@@ -3,6 +3,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import useExternalApps from '../../hooks/useExternalApps';
+import { EUROPEAN_EMERGENCY_NUMBER } from '../../i18n/emergencyNumbers';
 import { selectIsOnline } from '../../store/slices/deviceSlice';
 import { CATEGORY_ICONS } from '../../utils/breakdownRequest';
 import ActionButton from '../common/ActionButton';
@@ -15,14 +16,12 @@ import DraftNotice from './DraftNotice';
 import PinCard from './PinCard';
 import VehicleField from './VehicleField';
 
-const EUROPEAN_EMERGENCY_NUMBER = '112';
-
 /** `request` is a result of `useBreakdownRequest`. */
 export default function RequestForm({ request, onDiscardDraft }) {
   const { t } = useTranslation();
   const { callNumber } = useExternalApps();
   const isOnline = useSelector(selectIsOnline);
-  const { form, draft, location, submitForm, isSubmitting } = request;
+  const { form, hasDraft, draftSavedAtMs, location, submitForm, isSubmitting } = request;
   const { control } = form;
   const { errors, submitCount } = useFormState({ control });
   const scrollRef = useRef(null);
@@ -62,7 +61,7 @@ export default function RequestForm({ request, onDiscardDraft }) {
         actionLabel={t('breakdown.form.callEmergency')}
         onAction={() => callNumber(EUROPEAN_EMERGENCY_NUMBER)}
       />
-      {draft && !isSubmitting && <DraftNotice draft={draft} onDiscard={onDiscardDraft} />}
+      {hasDraft && !isSubmitting && <DraftNotice savedAtMs={draftSavedAtMs} onDiscard={onDiscardDraft} />}
       <PinCard control={control} location={location} />
       <ChoiceTileField
         control={control}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import useCurrentPosition from '../../hooks/useCurrentPosition';
+import useRecentPosition from '../../hooks/useRecentPosition';
 import MembershipPrompt from '../common/MembershipPrompt';
 import RequestError from '../common/RequestError';
 import SignInPrompt from '../common/SignInPrompt';
@@ -23,7 +23,7 @@ function GateMessage({ profileQuery: { isSignedIn, data, error, refetch } }) {
 /** For everyone who is not known to be an active member: why there is no form, and how to get help by phone. */
 export default function RequestGate({ profileQuery }) {
   const { t } = useTranslation();
-  const { position } = useCurrentPosition({ maximumAgeMs: 0 });
+  const position = useRecentPosition();
   return (
     <DetailLayout title={t('breakdown.title')}>
       <GateMessage profileQuery={profileQuery} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE } from '../../config/theme';
+import useAnnouncement from '../../hooks/useAnnouncement';
 import PressableArea from './PressableArea';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
@@ -23,13 +24,15 @@ export default function NoticeBanner({
 }) {
   const { colors } = useTheme();
   const { color, background } = TONES[tone];
+  const isAlert = tone === 'error';
+  useAnnouncement(isAlert ? text : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <ThemedIcon name={icon} size={20} color={color} />
       <View style={styles.content}>
         <ThemedText
-          role={tone === 'error' ? 'alert' : undefined}
-          aria-live="polite"
+          role={isAlert ? 'alert' : undefined}
+          aria-live={isAlert ? undefined : 'polite'}
           variant="label"
           color={color}
           style={styles.text}

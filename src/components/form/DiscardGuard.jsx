@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import ConfirmDialog from '../common/ConfirmDialog';
 
 /** Asks before the user leaves a form with unsent changes. Leaving during the submit, as a success does, is free. */
@@ -10,7 +11,11 @@ export default function DiscardGuard({ control }) {
   const navigation = useNavigation();
   const { isDirty, isSubmitting } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
+    // The keyboard would cover the dialog's buttons.
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
   return (
     <ConfirmDialog
       isVisible={blockedAction !== null}

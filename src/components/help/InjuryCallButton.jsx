@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useExternalApps from '../../hooks/useExternalApps';
+import { EUROPEAN_EMERGENCY_NUMBER } from '../../i18n/emergencyNumbers';
 import ActionButton from '../common/ActionButton';
 
 export default function InjuryCallButton() {
@@ -10,7 +11,7 @@ export default function InjuryCallButton() {
       variant="emergency"
       icon="phone"
       label={t('help.injuryCall')}
-      onPress={() => callNumber('112')}
+      onPress={() => callNumber(EUROPEAN_EMERGENCY_NUMBER)}
     />
   );
 }

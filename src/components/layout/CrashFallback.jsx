@@ -5,27 +5,28 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { baseApi } from '../../api/baseApi';
 import { SPACING } from '../../config/theme';
-import { responsesCleared } from '../../store/slices/responseCacheSlice';
+import { optionalResponsesRemoved } from '../../store/slices/responseCacheSlice';
 import ActionButton from '../common/ActionButton';
 import StateMessage from '../common/StateMessage';
 import ClubCallButton from '../help/ClubCallButton';
 import EmergencyNumberList from '../help/EmergencyNumberList';
 
-export default function CrashFallback({ onRestart }) {
+export default function CrashFallback({ onRetry, onBack }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const dispatch = useDispatch();
 
-  // A damaged stored response would crash its screen again. Drafts are kept.
-  function restartApp() {
-    dispatch(responsesCleared());
+  // A damaged stored response would crash its screen again. Drafts and what a call for help needs are kept.
+  function retryRendering() {
+    dispatch(optionalResponsesRemoved());
     dispatch(baseApi.util.resetApiState());
-    onRestart();
+    onRetry();
   }
 
   return (
     <ScrollView
+      tabIndex={0}
       style={{ backgroundColor: colors.background }}
       contentContainerStyle={[
         styles.content,
@@ -41,7 +42,8 @@ export default function CrashFallback({ onRestart }) {
       />
       <ClubCallButton />
       <EmergencyNumberList />
-      <ActionButton variant="tonal" icon="refresh" label={t('common.crash.restart')} onPress={restartApp} />
+      <ActionButton variant="tonal" icon="refresh" label={t('common.retry')} onPress={retryRendering} />
+      {onBack && <ActionButton variant="text" label={t('common.back')} onPress={onBack} />}
     </ScrollView>
   );
 }

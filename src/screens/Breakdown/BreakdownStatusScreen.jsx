@@ -4,6 +4,8 @@ import EndedCaseStatus from '../../components/breakdown/EndedCaseStatus';
 import OpenCaseStatus from '../../components/breakdown/OpenCaseStatus';
 import ActionButton from '../../components/common/ActionButton';
 import QueryView from '../../components/common/QueryView';
+import ClubCallButton from '../../components/help/ClubCallButton';
+import EmergencyNumberList from '../../components/help/EmergencyNumberList';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useAssistanceCase from '../../hooks/useAssistanceCase';
 import usePlatform from '../../hooks/usePlatform';
@@ -17,8 +19,18 @@ export default function BreakdownStatusScreen({ navigation, route }) {
   const query = useAssistanceCase('breakdown', route.params.caseId);
   const breakdownCase = query.data;
 
-  if (!breakdownCase || !isOpenCase(breakdownCase)) {
-    const footer = breakdownCase && (
+  if (!breakdownCase) {
+    return (
+      <DetailLayout title={t('breakdown.title')}>
+        <QueryView query={query} />
+        <ClubCallButton />
+        <EmergencyNumberList />
+      </DetailLayout>
+    );
+  }
+
+  if (!isOpenCase(breakdownCase)) {
+    const footer = (
       <ActionButton
         variant="tonal"
         label={t('breakdown.status.requestAgain')}

@@ -69,6 +69,8 @@ const abroadSlice = createSlice({
       ),
   selectors: {
     selectAbroadDraft: state => state.draft,
+    /** The callback number is stored with the first attempt to send. */
+    selectHasUnconfirmedRequest: state => Boolean(state.draft?.phone),
     selectUnsentMessages: state => state.unsentMessages,
     selectReplyText: state => state.replyText,
   },
@@ -76,5 +78,6 @@ const abroadSlice = createSlice({
 
 export const { questionAnswered, lastAnswerRemoved, callbackNumberEntered, replyEdited, replySubmitted } =
   abroadSlice.actions;
-export const { selectAbroadDraft, selectUnsentMessages, selectReplyText } = abroadSlice.selectors;
+export const { selectAbroadDraft, selectHasUnconfirmedRequest, selectUnsentMessages, selectReplyText } =
+  abroadSlice.selectors;
 export default abroadSlice;

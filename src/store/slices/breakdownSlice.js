@@ -37,9 +37,13 @@ const breakdownSlice = createSlice({
       .addCase(sessionStarted, (state, { payload }) =>
         state.draft?.accountEmail === payload.accountEmail ? state : { draft: null },
       ),
-  selectors: { selectBreakdownDraft: state => state.draft },
+  selectors: {
+    selectBreakdownDraft: state => state.draft,
+    /** Null without a draft. Unlike the draft, it does not change with each keystroke. */
+    selectDraftSavedAtMs: state => state.draft?.savedAtMs ?? null,
+  },
 });
 
 export const { draftSaved, draftEdited, draftDiscarded } = breakdownSlice.actions;
-export const { selectBreakdownDraft } = breakdownSlice.selectors;
+export const { selectBreakdownDraft, selectDraftSavedAtMs } = breakdownSlice.selectors;
 export default breakdownSlice;

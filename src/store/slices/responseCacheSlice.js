@@ -42,12 +42,14 @@ const responseCacheSlice = createSlice({
     responseRemoved(state, { payload: cacheKey }) {
       delete state.entries[cacheKey];
     },
-    responsesCleared: keepRemoteConfig,
+    optionalResponsesRemoved: ({ entries }) => ({
+      entries: Object.fromEntries(Object.entries(entries).filter(([, entry]) => entry.isEssential)),
+    }),
   },
   extraReducers: builder => builder.addCase(sessionEnded, keepRemoteConfig),
   selectors: { selectStoredResponse: (state, cacheKey) => state.entries[cacheKey] },
 });
 
-export const { responseStored, responseRemoved, responsesCleared } = responseCacheSlice.actions;
+export const { responseStored, responseRemoved, optionalResponsesRemoved } = responseCacheSlice.actions;
 export const { selectStoredResponse } = responseCacheSlice.selectors;
 export default responseCacheSlice;
