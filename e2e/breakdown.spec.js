@@ -1,5 +1,6 @@
 const { dispatchCase, getInstantInMinutes, listBreakdownCases } = require('./support/breakdown');
 const { changeDevice, createAccount, expect, getVisibleText, openApp, test } = require('./support/fixtures');
+const { expectNoSeriousViolations } = require('./support/screenCapture');
 
 const POLL_INTERVAL_MS = 30_000;
 
@@ -106,4 +107,18 @@ test('a member gets from app start to a sent request in three taps', async ({ pa
   expect(await listBreakdownCases(account)).toMatchObject([
     { category: 'tyre', lat: 48.19872, lng: 16.40011, address: expect.stringMatching(/, Wien$/) },
   ]);
+});
+
+test('a request can be made at 200 % text size by role, name and keyboard alone', async ({ page }) => {
+  await openForm(page, { fontScale: 2 });
+  await expectNoSeriousViolations(page, 'breakdown request');
+
+  await page
+    .getByRole('radiogroup', { name: 'What happened?' })
+    .getByRole('radio', { name: 'Tyre' })
+    .press('Enter');
+  await expect(getButton(page, 'Request help')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Request help').press('Enter');
+
+  await expect(getVisibleText(page, 'Arrival time pending')).toHaveCSS('font-size', '56px');
 });

@@ -14,9 +14,16 @@ captureFlow('breakdown from request to outcome', async ({ page, t, open, capture
   await open({ path: 'breakdown', account });
   await page.getByRole('radio', { name: t('breakdown.categories.battery') }).click();
   await capture('breakdown-request');
+  await pressButton(page, t('breakdown.form.addNote'));
+  await page.getByLabel(t('breakdown.form.note'), { exact: true }).fill('Zwei Kinder an Bord');
+  await capture('breakdown-request-details');
   await changeDevice(page, { network: 'offline' });
   await pressButton(page, t('breakdown.form.submit'));
   await captureAfter('breakdown.failure.retry', 'breakdown-offline');
+  await pressButton(page, t('breakdown.failure.edit'));
+  await captureAfter('breakdown.form.submit', 'breakdown-draft');
+  await pressButton(page, t('breakdown.form.submit'));
+  await getVisibleText(page, t('breakdown.failure.retry')).waitFor();
 
   await changeDevice(page, { network: 'online' });
   await pressButton(page, t('breakdown.failure.retry'));
@@ -28,6 +35,9 @@ captureFlow('breakdown from request to outcome', async ({ page, t, open, capture
   await pressButton(page, t('breakdown.correction.title'));
   await captureAfter('breakdown.correction.submit', 'breakdown-correction');
   await pressButton(page, t('common.back'));
+  await pressButton(page, t('breakdown.cancel.button'));
+  await captureAfter('breakdown.cancel.keep', 'breakdown-cancel');
+  await pressButton(page, t('breakdown.cancel.keep'));
   await dispatchCase(account, { etaAt: getInstantInMinutes(-4) });
   await captureAfter('breakdown.delays.overdue', 'breakdown-overdue');
   await page.goto('/app.html?link=help');
@@ -39,6 +49,13 @@ captureFlow('breakdown from request to outcome', async ({ page, t, open, capture
   await captureAfter('breakdown.history.outcomes.closed', 'breakdown-past-cases');
   await pressButton(page, t('breakdown.history.outcomes.closed'));
   await captureAfter('breakdown.status.requestAgain', 'breakdown-closed');
+});
+
+captureFlow('a screen that throws', async ({ page, t, open, capture }) => {
+  await page.route('**/me/vehicles', route => route.fulfill({ json: { items: [null] } }));
+  await open({ path: 'breakdown', account: await createAccount('member') });
+  await getVisibleText(page, t('common.crash.title')).waitFor();
+  await capture('crash');
 });
 
 const FORM_STATES = [

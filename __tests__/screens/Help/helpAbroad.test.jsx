@@ -100,7 +100,7 @@ it('shows what to read out on the phone when the request cannot be sent', async 
   await pressControl('Request help');
 
   expect(await screen.findByRole('button', { name: /^Call \+43/ })).toBeOnTheScreen();
-  expect(screen.getByText(/10 ?482 ?913/)).toBeOnTheScreen();
+  expect(screen.getByText('10 482 913')).toBeOnTheScreen();
   expect(screen.getByText('W 48213 K')).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import useExternalApps from '../../hooks/useExternalApps';
 import useFormatters from '../../hooks/useFormatters';
+import { formatMemberNumber } from '../../utils/membership';
 import { joinDetails } from '../../utils/text';
 import IconAction from '../common/IconAction';
 import ListRow from '../common/ListRow';
@@ -36,7 +37,7 @@ export default function ReadOutPositionCard({ position, description, memberNumbe
       {memberNumber && (
         <ListRow
           icon="card-account-details-outline"
-          title={memberNumber}
+          title={formatMemberNumber(memberNumber)}
           subtitle={t('breakdown.failure.memberNumber')}
         />
       )}
