@@ -92,7 +92,7 @@ function createFeed(scenario) {
 function solveScenario(scenario) {
   const timetable = createTimetable([createFeed(scenario)]);
   const { origins, destinations, departureTime } = scenario;
-  const transfers = timetable.outgoingTransfers.flat();
+  const transfers = timetable.transfers.outgoingTransfers.flat();
   const trips = [-1, 0, 1, 2].flatMap(dayCount => {
     const dayStart = MIDNIGHT + dayCount * DAY_SECONDS;
     return scenario.trips.map(trip => addTimes({ ...trip, startTime: dayStart + trip.startTime }));

@@ -51,6 +51,20 @@ function listFirstIndexes(runs) {
   return firstIndexes;
 }
 
+/** The working memory of the scans, allocated once because a search runs up to two dozen of them. */
+function createScanBuffers(stopCount, runCount, connectionCount) {
+  return {
+    bestBoardingTimes: new Int32Array(stopCount),
+    bestAlightingTimes: new Int32Array(stopCount),
+    targetSeconds: new Int32Array(stopCount),
+    isRunReached: new Uint8Array(runCount),
+    reachedIndexes: new Int32Array(connectionCount),
+    boardingBags: new Array(stopCount).fill(null),
+    alightingBags: new Array(stopCount).fill(null),
+    ridesByRun: new Array(runCount).fill(null),
+  };
+}
+
 /**
  * The connections (hops from one stop to the next) that a search starting on `date` can use, as parallel arrays
  * in order of departure. Times are seconds since midnight. A stop is NO_STOP where passengers cannot get on or off.
@@ -72,7 +86,8 @@ export function createConnectionWindow(timetable, date) {
     runIndexes: new Int32Array(connectionCount),
     callIndexes: new Int32Array(connectionCount),
     connectionIndexes: new Int32Array(connectionCount),
-    indexBuffer: new Int32Array(connectionCount),
+    isStopServed: new Uint8Array(timetable.stops.length),
+    buffers: createScanBuffers(timetable.stops.length, runs.length, connectionCount),
   };
 
   const nextIndexes = firstIndexes.slice();
@@ -89,6 +104,8 @@ export function createConnectionWindow(timetable, date) {
     window.runIndexes[index] = runIndex;
     window.callIndexes[index] = callIndex;
     window.connectionIndexes[index] = index;
+    window.isStopServed[departureCall.stop.index] = 1;
+    window.isStopServed[arrivalCall.stop.index] = 1;
   });
   return window;
 }

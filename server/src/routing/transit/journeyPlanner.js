@@ -8,6 +8,9 @@ const MIN_SECONDS_GAINED_PER_CHANGE = 10 * 60;
 const FEWER_CHANGES_SLACK_SECONDS = 15 * 60;
 const EARLIER_START_SLACK_SECONDS = 30 * 60;
 
+// Several times as fast as `toReversed`, which copies a typed array element by element.
+const reverseIndexes = indexes => indexes.slice().reverse();
+
 function createRide(window, { firstConnectionIndex, lastConnectionIndex }) {
   const { pattern, trip, offsetSeconds } = window.runs[window.runIndexes[firstConnectionIndex]];
   return {
@@ -46,29 +49,26 @@ function findCorridor({ window, forward, backward, outbound, inbound }, startTim
   if (earliest.time === null) {
     return null;
   }
-  const lastArrivalTime = earliest.time + FEWER_CHANGES_SLACK_SECONDS;
-  const useful = scanReachability(window, backward, {
-    ...inbound,
-    targets: [],
-    startTime: lastArrivalTime,
-    endTime: startTime,
-    connectionIndexes: earliest.connectionIndexes.reverse(),
-  });
-  const backwardIndexes = useful.connectionIndexes.slice();
+  const reachedIndexes = reverseIndexes(earliest.connectionIndexes);
   const latest = scanReachability(window, backward, {
     ...inbound,
     startTime: earliest.time,
     endTime: startTime,
-    slackSeconds: 0,
-    connectionIndexes: backwardIndexes,
+    connectionIndexes: reachedIndexes,
   });
   const firstStartTime = Math.max(startTime, latest.time - EARLIER_START_SLACK_SECONDS);
+  const lastArrivalTime = earliest.time + FEWER_CHANGES_SLACK_SECONDS;
+  const useful = scanReachability(window, backward, {
+    sources: inbound.sources,
+    startTime: lastArrivalTime,
+    endTime: firstStartTime,
+    connectionIndexes: reachedIndexes,
+  });
   const { connectionIndexes } = scanReachability(window, forward, {
-    ...outbound,
-    targets: [],
+    sources: outbound.sources,
     startTime: firstStartTime,
     endTime: lastArrivalTime,
-    connectionIndexes: backwardIndexes.reverse(),
+    connectionIndexes: reverseIndexes(useful.connectionIndexes),
   });
   return { startTime: firstStartTime, endTime: lastArrivalTime, connectionIndexes };
 }
@@ -81,7 +81,7 @@ function listCorridorJourneys({ window, forward, backward, outbound, inbound }, 
       startTime: arrival.time,
       endTime: corridor.startTime,
       maxRideCount: arrival.rides.length,
-      connectionIndexes: corridor.connectionIndexes.toReversed(),
+      connectionIndexes: reverseIndexes(corridor.connectionIndexes),
     });
     return {
       departEpochSeconds: window.startEpochSeconds + departure.time,
@@ -97,6 +97,11 @@ function listCorridorJourneys({ window, forward, backward, outbound, inbound }, 
  */
 export function planJourneys(timetable, { origins, destinations, departEpochSeconds, departureCount }) {
   const window = timetable.getConnectionWindow(getViennaDate(departEpochSeconds * 1000));
+  const isServed = ({ stopIndex }) => window.isStopServed[stopIndex] === 1;
+  // A seasonal stop would otherwise cost a scan of the whole day.
+  if (!origins.some(isServed) || !destinations.some(isServed)) {
+    return [];
+  }
   const search = {
     window,
     forward: createForwardDirection(timetable, window),

@@ -15,6 +15,9 @@ export function isDominated(bag, time, rideCount, walkSeconds) {
 
 /** Returns a bag with `label`, which must not be dominated, and without the labels it dominates. */
 export function addLabel(bag, label) {
+  if (bag.length === 0) {
+    return [label];
+  }
   const remainingLabels = bag.filter(other => other.time < label.time || other.rideCount < label.rideCount);
   remainingLabels.push(label);
   return remainingLabels;

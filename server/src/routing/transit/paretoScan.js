@@ -1,4 +1,4 @@
-import { NO_STOP, UNREACHED_TIME } from './connectionWindow.js';
+import { NO_STOP } from './connectionWindow.js';
 import { addLabel, findBoardingLabel, isDominated } from './labelBag.js';
 
 const EMPTY_BAG = [];
@@ -8,68 +8,70 @@ const EMPTY_BAG = [];
  * Inside the scan every time is multiplied by `direction.sign`, so that less is always better.
  */
 class ParetoScan {
-  constructor(window, direction, { targets, endTime, maxRideCount = Infinity }) {
-    const stopCount = direction.transfersByStop.length;
+  constructor(window, direction, { targets, endTime, connectionIndexes, maxRideCount = Infinity }) {
     this.window = window;
     this.direction = direction;
     this.targetSecondsByStop = new Map(targets.map(({ stopIndex, seconds }) => [stopIndex, seconds]));
     this.timeLimit = direction.sign * endTime;
     this.maxRideCount = maxRideCount;
     this.results = EMPTY_BAG;
-    this.alightingBags = new Array(stopCount).fill(EMPTY_BAG);
-    this.boardingBags = new Array(stopCount).fill(EMPTY_BAG);
-    this.earliestBoardingTimes = new Int32Array(stopCount).fill(UNREACHED_TIME);
-    // A ride is the best way found to be on a run. Element 0 stands for a run that is not reached.
-    this.rides = [null];
-    this.rideIndexByRun = new Int32Array(window.runs.length);
+    this.alightingBags = window.buffers.alightingBags.fill(EMPTY_BAG);
+    // The bag is null at a stop that none of the connections leaves, so that no transfer to it is followed.
+    this.boardingBags = window.buffers.boardingBags.fill(null);
+    // A ride is the best way found to be on a run.
+    this.ridesByRun = window.buffers.ridesByRun;
+    for (const index of connectionIndexes) {
+      this.ridesByRun[window.runIndexes[index]] = null;
+      if (direction.boardingStops[index] !== NO_STOP) {
+        this.boardingBags[direction.boardingStops[index]] = EMPTY_BAG;
+      }
+    }
   }
 
-  addBoardingLabel(stopIndex, label) {
-    this.boardingBags[stopIndex] = addLabel(this.boardingBags[stopIndex], label);
-    this.earliestBoardingTimes[stopIndex] = Math.min(this.earliestBoardingTimes[stopIndex], label.time);
+  reachStop(stopIndex, time, rideCount, walkSeconds, alighting) {
+    const bag = this.boardingBags[stopIndex];
+    if (bag !== null && !isDominated(bag, time, rideCount, walkSeconds)) {
+      this.boardingBags[stopIndex] = addLabel(bag, { time, rideCount, walkSeconds, alighting });
+    }
   }
 
   boardRun(runIndex, stopIndex, time, connectionIndex) {
     const label = findBoardingLabel(this.boardingBags[stopIndex], time);
+    if (label === null || label.rideCount >= this.maxRideCount) {
+      return;
+    }
     const rideCount = label.rideCount + 1;
-    const ride = this.rides[this.rideIndexByRun[runIndex]];
+    const { walkSeconds } = label;
+    const ride = this.ridesByRun[runIndex];
     const isBetter =
       ride === null ||
       rideCount < ride.rideCount ||
-      (rideCount === ride.rideCount && label.walkSeconds < ride.walkSeconds);
-    if (isBetter && rideCount <= this.maxRideCount) {
-      this.rideIndexByRun[runIndex] = this.rides.length;
-      this.rides.push({
-        rideCount,
-        walkSeconds: label.walkSeconds,
-        connectionIndex,
-        previous: label.alighting,
-      });
+      (rideCount === ride.rideCount && walkSeconds < ride.walkSeconds);
+    if (isBetter) {
+      this.ridesByRun[runIndex] = { rideCount, walkSeconds, connectionIndex, previous: label.alighting };
     }
   }
 
   leaveRun(ride, stopIndex, time, connectionIndex) {
     const { rideCount, walkSeconds } = ride;
-    if (time > this.timeLimit || isDominated(this.alightingBags[stopIndex], time, rideCount, walkSeconds)) {
+    const bag = this.alightingBags[stopIndex];
+    if (time > this.timeLimit || isDominated(bag, time, rideCount, walkSeconds)) {
       return;
     }
     const alighting = { time, rideCount, walkSeconds, ride, connectionIndex };
-    this.alightingBags[stopIndex] = addLabel(this.alightingBags[stopIndex], alighting);
+    this.alightingBags[stopIndex] = addLabel(bag, alighting);
     if (this.targetSecondsByStop.has(stopIndex)) {
       this.reachTarget(alighting, this.targetSecondsByStop.get(stopIndex));
     }
-    for (const transfer of this.direction.transfersByStop[stopIndex]) {
-      this.followTransfer(alighting, transfer);
-    }
+    this.followTransfers(alighting, stopIndex);
   }
 
-  followTransfer(alighting, transfer) {
-    const stopIndex = this.direction.sign > 0 ? transfer.toStopIndex : transfer.fromStopIndex;
-    const time = alighting.time + transfer.seconds;
-    const walkSeconds = alighting.walkSeconds + transfer.walkSeconds;
-    const { rideCount } = alighting;
-    if (!isDominated(this.boardingBags[stopIndex], time, rideCount, walkSeconds)) {
-      this.addBoardingLabel(stopIndex, { time, rideCount, walkSeconds, alighting });
+  followTransfers(alighting, stopIndex) {
+    const { firstIndexes, nextStops, seconds, walkSeconds } = this.direction.transfers;
+    for (let index = firstIndexes[stopIndex]; index < firstIndexes[stopIndex + 1]; index += 1) {
+      const time = alighting.time + seconds[index];
+      const totalWalkSeconds = alighting.walkSeconds + walkSeconds[index];
+      this.reachStop(nextStops[index], time, alighting.rideCount, totalWalkSeconds, alighting);
     }
   }
 
@@ -85,21 +87,14 @@ class ParetoScan {
   scanConnections(connectionIndexes) {
     const { runIndexes } = this.window;
     const { sign, boardingStops, boardingTimes, alightingStops, alightingTimes } = this.direction;
-    const { earliestBoardingTimes, rideIndexByRun, rides } = this;
     for (const index of connectionIndexes) {
       const runIndex = runIndexes[index];
-      const boardingStop = boardingStops[index];
-      const boardingTime = sign * boardingTimes[index];
-      if (boardingStop !== NO_STOP && earliestBoardingTimes[boardingStop] <= boardingTime) {
-        this.boardRun(runIndex, boardingStop, boardingTime, index);
+      if (boardingStops[index] !== NO_STOP) {
+        this.boardRun(runIndex, boardingStops[index], sign * boardingTimes[index], index);
       }
-      if (rideIndexByRun[runIndex] !== 0 && alightingStops[index] !== NO_STOP) {
-        this.leaveRun(
-          rides[rideIndexByRun[runIndex]],
-          alightingStops[index],
-          sign * alightingTimes[index],
-          index,
-        );
+      const ride = this.ridesByRun[runIndex];
+      if (ride !== null && alightingStops[index] !== NO_STOP) {
+        this.leaveRun(ride, alightingStops[index], sign * alightingTimes[index], index);
       }
     }
   }
@@ -123,8 +118,7 @@ function listRides(alighting) {
 export function scanParetoJourneys(window, direction, query) {
   const scan = new ParetoScan(window, direction, query);
   for (const { stopIndex, seconds } of query.sources) {
-    const time = direction.sign * query.startTime + seconds;
-    scan.addBoardingLabel(stopIndex, { time, rideCount: 0, walkSeconds: seconds, alighting: null });
+    scan.reachStop(stopIndex, direction.sign * query.startTime + seconds, 0, seconds, null);
   }
   scan.scanConnections(query.connectionIndexes);
   return scan.results

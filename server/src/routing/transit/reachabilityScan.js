@@ -1,11 +1,17 @@
 import { NO_STOP, UNREACHED_TIME } from './connectionWindow.js';
 
-function createStopTimes(stopCount, stopWalks, offsetSeconds) {
-  const times = new Int32Array(stopCount).fill(UNREACHED_TIME);
+function resetStopTimes(times, stopWalks, offsetSeconds) {
+  times.fill(UNREACHED_TIME);
   for (const { stopIndex, seconds } of stopWalks) {
     times[stopIndex] = offsetSeconds + seconds;
   }
-  return times;
+}
+
+function followTransfers({ firstIndexes, nextStops, seconds }, stop, time, bestBoardingTimes) {
+  for (let index = firstIndexes[stop]; index < firstIndexes[stop + 1]; index += 1) {
+    const nextStop = nextStops[index];
+    bestBoardingTimes[nextStop] = Math.min(bestBoardingTimes[nextStop], time + seconds[index]);
+  }
 }
 
 /**
@@ -15,14 +21,15 @@ function createStopTimes(stopCount, stopWalks, offsetSeconds) {
  * traveller can be until `slackSeconds` after that time. They stay valid until the next scan of `window`.
  */
 export function scanReachability(window, direction, query) {
-  const { sources, targets, startTime, endTime, slackSeconds, connectionIndexes } = query;
-  const { departureTimes, runIndexes, indexBuffer } = window;
-  const { sign, boardingStops, boardingTimes, alightingStops, alightingTimes, transfersByStop } = direction;
-  const stopCount = transfersByStop.length;
-  const bestBoardingTimes = createStopTimes(stopCount, sources, sign * startTime);
-  const bestAlightingTimes = createStopTimes(stopCount, [], 0);
-  const targetSeconds = createStopTimes(stopCount, targets, 0);
-  const isRunReached = new Uint8Array(window.runs.length);
+  const { sources, targets = [], startTime, endTime, slackSeconds = 0, connectionIndexes } = query;
+  const { departureTimes, runIndexes } = window;
+  const { bestBoardingTimes, bestAlightingTimes, targetSeconds, isRunReached, reachedIndexes } =
+    window.buffers;
+  const { sign, boardingStops, boardingTimes, alightingStops, alightingTimes, transfers } = direction;
+  resetStopTimes(bestBoardingTimes, sources, sign * startTime);
+  resetStopTimes(targetSeconds, targets, 0);
+  bestAlightingTimes.fill(UNREACHED_TIME);
+  isRunReached.fill(0);
 
   let bestTime = UNREACHED_TIME;
   let timeLimit = sign * endTime;
@@ -32,32 +39,30 @@ export function scanReachability(window, direction, query) {
     if (sign * departureTimes[index] > timeLimit) {
       break;
     }
-    if (!isRunReached[runIndexes[index]]) {
+    const runIndex = runIndexes[index];
+    if (isRunReached[runIndex] === 0) {
       const boardingStop = boardingStops[index];
       if (boardingStop === NO_STOP || bestBoardingTimes[boardingStop] > sign * boardingTimes[index]) {
         continue;
       }
-      isRunReached[runIndexes[index]] = 1;
+      isRunReached[runIndex] = 1;
     }
-    indexBuffer[reachedCount] = index;
+    reachedIndexes[reachedCount] = index;
     reachedCount += 1;
 
     const stop = alightingStops[index];
     const time = sign * alightingTimes[index];
     if (stop !== NO_STOP && time < bestAlightingTimes[stop]) {
       bestAlightingTimes[stop] = time;
+      followTransfers(transfers, stop, time, bestBoardingTimes);
       if (targetSeconds[stop] !== UNREACHED_TIME) {
         bestTime = Math.min(bestTime, time + targetSeconds[stop]);
         timeLimit = Math.min(timeLimit, bestTime + slackSeconds);
-      }
-      for (const transfer of transfersByStop[stop]) {
-        const nextStop = sign > 0 ? transfer.toStopIndex : transfer.fromStopIndex;
-        bestBoardingTimes[nextStop] = Math.min(bestBoardingTimes[nextStop], time + transfer.seconds);
       }
     }
   }
   return {
     time: bestTime <= timeLimit ? sign * bestTime : null,
-    connectionIndexes: indexBuffer.subarray(0, reachedCount),
+    connectionIndexes: reachedIndexes.subarray(0, reachedCount),
   };
 }

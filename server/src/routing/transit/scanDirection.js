@@ -8,7 +8,7 @@ export function createForwardDirection(timetable, window) {
     boardingTimes: window.departureTimes,
     alightingStops: window.arrivalStops,
     alightingTimes: window.arrivalTimes,
-    transfersByStop: timetable.outgoingTransfers,
+    transfers: timetable.transfers.outgoingTable,
   };
 }
 
@@ -19,6 +19,6 @@ export function createBackwardDirection(timetable, window) {
     boardingTimes: window.arrivalTimes,
     alightingStops: window.departureStops,
     alightingTimes: window.departureTimes,
-    transfersByStop: timetable.incomingTransfers,
+    transfers: timetable.transfers.incomingTable,
   };
 }

@@ -71,7 +71,7 @@ export function createTimetable(feeds) {
     stops,
     patterns: linkedFeeds.flatMap(feed => feed.patterns),
     ...getServiceRange(services),
-    ...createTransfers(stops, transferRules, listStopsNear),
+    transfers: createTransfers(stops, transferRules, listStopsNear),
     listStopsNear,
     listStationsNear,
     getServiceActivity: date => activityCache.memo(date),

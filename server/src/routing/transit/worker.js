@@ -7,7 +7,6 @@ import { planJourneys } from './journeyPlanner.js';
 import { createRideLeg } from './rideLeg.js';
 import { addDays } from './serviceCalendar.js';
 import { createTimetable } from './timetable.js';
-import { getTransferSeconds } from './transfers.js';
 
 // Each export is a task that timetable.service.js runs in this thread.
 
@@ -21,10 +20,6 @@ function coversTime(epochSeconds) {
   return date >= addDays(timetable.firstDate, -1) && date <= addDays(timetable.lastDate, 1);
 }
 
-function findTransfer(fromStopIndex, toStopIndex) {
-  return timetable.outgoingTransfers[fromStopIndex].find(transfer => transfer.toStopIndex === toStopIndex);
-}
-
 const getBoardingStop = ride => ride.pattern.calls[ride.firstCallIndex].stop;
 const getAlightingStop = ride => ride.pattern.calls[ride.lastCallIndex].stop;
 
@@ -35,7 +30,10 @@ function describeJourney({ rides }) {
     rideLegs: rides.map(createRideLeg),
     changes: rides.slice(1).map((ride, index) => {
       const [from, to] = [getAlightingStop(rides[index]), getBoardingStop(ride)];
-      return { ...findTransfer(from.index, to.index), isWithinStation: from.station === to.station };
+      return {
+        ...timetable.transfers.findTransfer(from.index, to.index),
+        isWithinStation: from.station === to.station,
+      };
     }),
   };
 }
@@ -68,12 +66,6 @@ export function findJourneys(query) {
   return planJourneys(timetable, query).map(describeJourney);
 }
 
-/** Replaces the straight-line estimates of changes by the `walkSeconds` measured on the streets. */
 export function correctTransfers(changes) {
-  for (const { fromStopIndex, toStopIndex, walkSeconds } of changes) {
-    Object.assign(findTransfer(fromStopIndex, toStopIndex), {
-      walkSeconds,
-      seconds: getTransferSeconds(walkSeconds),
-    });
-  }
+  changes.forEach(timetable.transfers.correctTransfer);
 }
