@@ -13,8 +13,11 @@ CREATE TABLE traffic_events (
   direction TEXT,
   direction_name TEXT,
   delay_seconds INTEGER,
+  -- The start of the first period and the end of the last.
   start_at TEXT NOT NULL,
-  end_at TEXT
+  end_at TEXT,
+  -- Each `{ start, end }` of an event that pauses, such as night roadworks; null for one period.
+  periods_json TEXT
 ) STRICT;
 CREATE INDEX traffic_events_by_source ON traffic_events (source);
 CREATE VIRTUAL TABLE traffic_events_bounds USING rtree (row_key, west, east, south, north);

@@ -26,8 +26,8 @@ export async function importTraffic(context, { filePath, source }) {
 
   const placedRecords = records.filter(isPlaced);
   const publicRecords = placedRecords.filter(isPublic);
-  const currentRecords = publicRecords.filter(record => record.validity);
-  const rows = currentRecords.map(record => createTrafficEventRow({ ...record, ...record.validity }));
+  const currentRecords = publicRecords.filter(record => record.periods.length > 0);
+  const rows = currentRecords.map(createTrafficEventRow);
   const table = TRAFFIC_EVENT_TABLE;
   const rowCounts = await replaceSourceRows(context, { table, rows, source, allowRemovals: true });
 

@@ -5,10 +5,11 @@ import { deleteSpatialRow, listRowsInBounds, upsertSpatialRow } from './spatialT
 export const TRAFFIC_EVENT_TABLE = 'traffic_events';
 
 const COLUMNS = `id, type, subtype, lat, lng, road_ref AS roadRef, description, direction,
-  direction_name AS directionName, delay_seconds AS delaySeconds, start_at AS start, end_at AS "end"`;
+  direction_name AS directionName, delay_seconds AS delaySeconds, start_at AS start, end_at AS "end",
+  periods_json AS periodsJson`;
 const NOT_ENDED = '(end_at IS NULL OR end_at > :now)';
 
-/** Converts an event with `coordinates`, one or more `[lng, lat]` points, to a row of the spatial table. */
+/** Converts an event with one or more `coordinates` `[lng, lat]` and `periods` `{ start, end }` to a table row. */
 export function createTrafficEventRow(event) {
   return {
     id: event.id,
@@ -20,13 +21,15 @@ export function createTrafficEventRow(event) {
     direction: event.direction ?? null,
     directionName: event.directionName ?? null,
     delaySeconds: event.delaySeconds ?? null,
-    startAt: event.start,
-    endAt: event.end,
+    startAt: event.periods[0].start,
+    endAt: event.periods.at(-1).end,
+    periodsJson: event.periods.length > 1 ? JSON.stringify(event.periods) : null,
   };
 }
 
-export function upsertTrafficEvent(database, { source, ...event }) {
-  upsertSpatialRow(database, TRAFFIC_EVENT_TABLE, { ...createTrafficEventRow(event), source });
+export function upsertTrafficEvent(database, { source, start, end, ...event }) {
+  const row = createTrafficEventRow({ ...event, periods: [{ start, end }] });
+  upsertSpatialRow(database, TRAFFIC_EVENT_TABLE, { ...row, source });
 }
 
 export function deleteTrafficEvent(database, id) {

@@ -13,24 +13,26 @@ const MAX_FLOW_AGE_MS = 30 * 60_000;
 
 const compareByDistance = (first, second) => first.distanceMeters - second.distanceMeters;
 
-/** An event that starts after `now` is planned, and delays nobody yet. */
-function markPlanned(event, now) {
+/** Gives the event its current or next period. One that starts after `now` is planned, and delays nobody yet. */
+function createTrafficEvent({ periodsJson, ...row }, now) {
+  const period = periodsJson && JSON.parse(periodsJson).find(({ end }) => end === null || end > now);
+  const event = { ...row, ...period };
   const isPlanned = event.start > now;
-  return Object.assign(event, { isPlanned, delaySeconds: isPlanned ? null : event.delaySeconds });
+  return { ...event, isPlanned, delaySeconds: isPlanned ? null : event.delaySeconds };
 }
 
 export function getTrafficEvent({ database, clock }, id) {
   const now = clock.now().toISOString();
-  const event = findTrafficEventRow(database, { id, now });
-  if (!event) {
+  const row = findTrafficEventRow(database, { id, now });
+  if (!row) {
     throw new NotFoundError(`Traffic event ${id} does not exist or has ended`);
   }
-  return markPlanned(event, now);
+  return createTrafficEvent(row, now);
 }
 
 export function listTrafficEventsInBounds({ database, clock }, bounds) {
   const now = clock.now().toISOString();
-  return listTrafficEventRows(database, { bounds, now }).map(event => markPlanned(event, now));
+  return listTrafficEventRows(database, { bounds, now }).map(row => createTrafficEvent(row, now));
 }
 
 /** The nearest events that have started, each with its straight-line `distanceMeters`. */
@@ -78,7 +80,7 @@ export function listTrafficEventsAlongLine({ database, clock }, coordinates) {
   }
   return [...matchesById.values()]
     .map(({ row, alongMeters }) => ({ ...row, polyline: undefined, distanceMeters: Math.round(alongMeters) }))
-    .map(event => markPlanned(event, now))
+    .map(row => createTrafficEvent(row, now))
     .sort(compareByDistance);
 }
 

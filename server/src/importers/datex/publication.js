@@ -4,7 +4,7 @@ import { OperatorError } from '../../errors.js';
 import { classifyRecord } from './classification.js';
 import { findElements, findText, getElementType, getLocalizedText } from './elements.js';
 import { readLocation } from './location.js';
-import { readValidity } from './validity.js';
+import { readValidPeriods } from './validity.js';
 
 const MAX_FILE_BYTES = 100 * 1024 * 1024;
 const MAX_DESCRIPTION_LENGTH = 1000;
@@ -68,7 +68,7 @@ function readSituation(situation, now) {
       ...readLocation(record),
       description: readDescription(record),
       delaySeconds: readDelaySeconds(record),
-      validity: readValidity(record, now),
+      periods: readValidPeriods(record, now),
     };
   });
 }

@@ -1,6 +1,8 @@
 import { OperatorError } from '../../errors.js';
 import { findElements, findText } from './elements.js';
+import { listOccurrences } from './recurrence.js';
 
+const MAX_PERIOD_COUNT = 60;
 const DATE_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d/;
 
 /** Returns the element's time in milliseconds, or `defaultMs` where it is absent. */
@@ -15,16 +17,43 @@ function readTimeMs(record, element, name, defaultMs) {
   return timeMs;
 }
 
-/** The record's valid periods, limited to its overall time span, earliest first. */
-function readPeriods(record) {
-  const startMs = readTimeMs(record, record.validity, 'overallStartTime', NaN);
-  const endMs = readTimeMs(record, record.validity, 'overallEndTime', Infinity);
-  const periods = findElements(record.validity, 'validPeriod').map(period => ({
-    startMs: Math.max(startMs, readTimeMs(record, period, 'startOfPeriod', startMs)),
-    endMs: Math.min(endMs, readTimeMs(record, period, 'endOfPeriod', endMs)),
-  }));
-  periods.sort((first, second) => first.startMs - second.startMs);
-  return periods.length > 0 ? periods : [{ startMs, endMs }];
+/** Orders `periods` by start and joins those that touch or overlap. */
+function mergePeriods(periods) {
+  const mergedPeriods = [];
+  for (const period of periods.toSorted((first, second) => first.startMs - second.startMs)) {
+    const previousPeriod = mergedPeriods.at(-1);
+    if (previousPeriod && period.startMs <= previousPeriod.endMs) {
+      previousPeriod.endMs = Math.max(previousPeriod.endMs, period.endMs);
+    } else {
+      mergedPeriods.push({ ...period });
+    }
+  }
+  return mergedPeriods;
+}
+
+function subtractPeriod(periods, exception) {
+  return periods
+    .flatMap(({ startMs, endMs }) => [
+      { startMs, endMs: Math.min(endMs, exception.startMs) },
+      { startMs: Math.max(startMs, exception.endMs), endMs },
+    ])
+    .filter(({ startMs, endMs }) => startMs < endMs);
+}
+
+/** The record's valid periods without its exceptions, limited to `overallSpan`, earliest first. */
+function readPeriods(record, overallSpan, now) {
+  function readOccurrences(period) {
+    const { startMs, endMs } = overallSpan;
+    const span = {
+      startMs: Math.max(startMs, readTimeMs(record, period, 'startOfPeriod', startMs)),
+      endMs: Math.min(endMs, readTimeMs(record, period, 'endOfPeriod', endMs)),
+    };
+    return listOccurrences(record, period, span, now);
+  }
+  const validPeriods = findElements(record.validity, 'validPeriod');
+  const periods = validPeriods.length > 0 ? validPeriods.flatMap(readOccurrences) : [overallSpan];
+  const exceptions = findElements(record.validity, 'exceptionPeriod').flatMap(readOccurrences);
+  return exceptions.reduce(subtractPeriod, mergePeriods(periods));
 }
 
 function isWithdrawn(record) {
@@ -32,19 +61,26 @@ function isWithdrawn(record) {
   return end === 'true' || cancel === 'true' || record.validity.validityStatus === 'suspended';
 }
 
-/** Returns `{ start, end }` of the record's current or next period, or null when it has ended at `now`. */
-export function readValidity(record, now) {
-  const periods = readPeriods(record);
-  const period = periods.find(({ endMs }) => endMs > now.getTime());
+const formatPeriod = ({ startMs, endMs }) => ({
+  start: new Date(startMs).toISOString(),
+  end: endMs === Infinity ? null : new Date(endMs).toISOString(),
+});
+
+/** Returns `{ start, end }` for the record's current and coming periods; none when it has ended at `now`. */
+export function readValidPeriods(record, now) {
+  const overallSpan = {
+    startMs: readTimeMs(record, record.validity, 'overallStartTime', NaN),
+    endMs: readTimeMs(record, record.validity, 'overallEndTime', Infinity),
+  };
+  const periods = readPeriods(record, overallSpan, now);
+  if (isWithdrawn(record)) {
+    return [];
+  }
+  const remainingPeriods = periods.filter(({ endMs }) => endMs > now.getTime());
   const { validityStatus, overrunning } = record.validity;
   // Both flags state that the record still applies although its announced end has passed.
-  const isOverrunning = overrunning === 'true' || validityStatus === 'active';
-  if (isWithdrawn(record) || (!period && !isOverrunning)) {
-    return null;
+  if (remainingPeriods.length === 0 && (overrunning === 'true' || validityStatus === 'active')) {
+    return [formatPeriod({ startMs: (periods.at(-1) ?? overallSpan).startMs, endMs: Infinity })];
   }
-  const { startMs, endMs } = period ?? { startMs: periods.at(-1).startMs, endMs: Infinity };
-  return {
-    start: new Date(startMs).toISOString(),
-    end: endMs === Infinity ? null : new Date(endMs).toISOString(),
-  };
+  return remainingPeriods.slice(0, MAX_PERIOD_COUNT).map(formatPeriod);
 }
