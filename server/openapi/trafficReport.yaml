@@ -32,7 +32,12 @@ paths:
                 type: { $ref: '#/components/schemas/TrafficReportType' }
                 lat: { $ref: '#/components/schemas/DecimalDegreesText' }
                 lng: { $ref: '#/components/schemas/DecimalDegreesText' }
-                text: { type: string, maxLength: 500, description: Length counts Unicode code points. }
+                text:
+                  type: string
+                  maxLength: 1000
+                  description: >-
+                    At most 500 Unicode code points. A line break counts as one, also where the
+                    multipart encoder has expanded it to CRLF.
                 photo:
                   type: string
                   format: binary

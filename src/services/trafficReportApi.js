@@ -12,8 +12,7 @@ function createReportRequest({ type, position, text, photo, idempotencyKey }) {
   data.append('type', type);
   data.append('lat', position.lat.toFixed(6));
   data.append('lng', position.lng.toFixed(6));
-  // A multipart encoder may expand a line break to CRLF, which the server would count as two characters.
-  data.append('text', text.replace(/\r?\n/g, ' '));
+  data.append('text', text);
   if (photo) {
     data.append('photo', photo.formDataValue);
   }

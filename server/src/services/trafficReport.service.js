@@ -17,6 +17,7 @@ import { reencodePhoto } from './photo.service.js';
 
 const HOUR_MS = 3_600_000;
 const MAX_REPORT_COUNT_PER_HOUR = 20;
+const MAX_TEXT_LENGTH = 500;
 
 function parseDegrees(fieldName, text, maximum) {
   const degrees = Number(text);
@@ -28,6 +29,20 @@ function parseDegrees(fieldName, text, maximum) {
     );
   }
   return degrees;
+}
+
+/** A multipart encoder may expand a line break to CRLF, which must not count as two characters. */
+function parseText(encodedText = '') {
+  const text = encodedText.replaceAll('\r\n', '\n').trim();
+  const { length } = [...text];
+  if (length > MAX_TEXT_LENGTH) {
+    throw new InvalidFieldError(
+      'text',
+      'maxLength',
+      `text has ${length} code points, expected at most ${MAX_TEXT_LENGTH}`,
+    );
+  }
+  return text;
 }
 
 function insertNewReport({ database, clock }, { userId, idempotencyKey, content }) {
@@ -57,7 +72,7 @@ export async function createTrafficReport(context, { userId, idempotencyKey = nu
     type: fields.type,
     lat: parseDegrees('lat', fields.lat, 90),
     lng: parseDegrees('lng', fields.lng, 180),
-    text: fields.text?.trim() ?? '',
+    text: parseText(fields.text),
   };
   if (fields.photo) {
     throw new InvalidFieldError('photo', 'invalid_photo', 'photo must be a file part, received a text field');
