@@ -1,6 +1,12 @@
+import polyline from '@mapbox/polyline';
 import { getReadableTextColor } from '../../src/utils/colorContrast';
-import { listUpcomingDepartures } from '../../src/utils/departures';
-import { getNavigationTarget, listTimelineSteps } from '../../src/utils/routeOption';
+import { isBoardNear, listUpcomingDepartures } from '../../src/utils/departures';
+import {
+  getLegCoordinates,
+  getNavigationTarget,
+  listTimelineSteps,
+  simplifyOptionLines,
+} from '../../src/utils/routeOption';
 import { PALACE, PARK_AND_RIDE_OPTION } from '../screens/Routes/routeFixtures';
 
 describe('listUpcomingDepartures', () => {
@@ -13,6 +19,36 @@ describe('listUpcomingDepartures', () => {
     const departures = listUpcomingDepartures([{ departAt: '2027-01-12T10:00:00Z' }], Date.parse(now));
 
     expect(departures.map(departure => departure.minutesLeft)).toEqual(expectedMinutes);
+  });
+});
+
+describe('isBoardNear', () => {
+  const stops = [{ lat: 48.2022, lng: 16.3917, distanceMeters: 240 }];
+
+  it.each([
+    ['a few steps on', { lat: 48.2, lng: 16.392 }, true],
+    ['in another city', { lat: 47.07, lng: 15.44 }, false],
+  ])('judges a stored board %s', (description, position, expected) => {
+    expect(isBoardNear(stops, position)).toBe(expected);
+  });
+});
+
+describe('simplifyOptionLines', () => {
+  it('keeps the bends of a line and drops the points between them', () => {
+    const points = [
+      [48, 16],
+      [48, 16.01],
+      [48, 16.02],
+      [48.01, 16.02],
+    ];
+
+    const { legs } = simplifyOptionLines({ legs: [{ polyline: polyline.encode(points, 6) }] });
+
+    expect(getLegCoordinates(legs[0])).toEqual([
+      [16, 48],
+      [16.02, 48],
+      [16.02, 48.01],
+    ]);
   });
 });
 

@@ -12,6 +12,7 @@ import parkingSlice from './slices/parkingSlice';
 import partnerAlertsSlice from './slices/partnerAlertsSlice';
 import responseCacheSlice from './slices/responseCacheSlice';
 import routesSlice from './slices/routesSlice';
+import savedPlansSlice from './slices/savedPlansSlice';
 import sessionSlice from './slices/sessionSlice';
 import settingsSlice from './slices/settingsSlice';
 import snackbarSlice from './slices/snackbarSlice';
@@ -52,6 +53,7 @@ export function createRootReducer(storage) {
     partnerAlerts: persistSlice(partnerAlertsSlice),
     responseCache: persistSlice(responseCacheSlice),
     routes: persistSlice(routesSlice),
+    savedPlans: persistSlice(savedPlansSlice),
     session: persistSlice(sessionSlice),
     settings: persistSlice(settingsSlice),
     traffic: persistSlice(trafficSlice),

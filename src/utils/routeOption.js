@@ -1,6 +1,9 @@
 import polyline from '@mapbox/polyline';
+import simplify from 'simplify-js';
 
 const POLYLINE_PRECISION = 6;
+// About 20 m.
+const SIMPLIFY_TOLERANCE_DEGREES = 0.0002;
 const MIN_PAUSE_SECONDS = 60;
 const PAUSE_KIND_BY_MODE = { car: 'park', bike: 'park', transit: 'change', walk: 'wait' };
 
@@ -12,6 +15,17 @@ export function getLegCoordinates(leg) {
     return [leg.from, leg.to].map(({ lat, lng }) => [lng, lat]);
   }
   return polyline.toGeoJSON(leg.polyline, POLYLINE_PRECISION).coordinates;
+}
+
+function simplifyPolyline(encodedLine) {
+  const points = polyline.decode(encodedLine, POLYLINE_PRECISION).map(([lat, lng]) => ({ x: lng, y: lat }));
+  const positions = simplify(points, SIMPLIFY_TOLERANCE_DEGREES).map(point => [point.y, point.x]);
+  return polyline.encode(positions, POLYLINE_PRECISION);
+}
+
+export function simplifyOptionLines(option) {
+  const legs = option.legs.map(leg => ({ ...leg, polyline: leg.polyline && simplifyPolyline(leg.polyline) }));
+  return { ...option, legs };
 }
 
 /** A maps app knows no combined journeys, so it gets their first leg: the way to the garage or station. */

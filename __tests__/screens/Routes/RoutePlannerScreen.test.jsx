@@ -13,8 +13,11 @@ async function planRouteHome({ responses, device } = {}) {
   return environment;
 }
 
-const expectPlanRequest = (api, query) =>
-  waitFor(() => expect(api.getRequests('GET /routes').at(-1).query).toMatchObject(query));
+// A superseded request uses a connection of its own, so it may arrive after its successor.
+function expectPlanRequest(api, expectedQuery) {
+  const listQueries = () => api.getRequests('GET /routes').map(request => request.query);
+  return waitFor(() => expect(listQueries()).toContainEqual(expect.objectContaining(expectedQuery)));
+}
 
 describe('planner', () => {
   it('plans from the current position to a searched destination', async () => {

@@ -12,27 +12,45 @@ describe('saved routes', () => {
     return environment;
   }
 
-  it('saves an option, with the address of the current position', async () => {
+  async function saveCarOption() {
     const storedState = { settings: { homeLocation: PALACE } };
-    const { api } = await renderApp({
+    const environment = await renderApp({
       role: 'member',
       path: 'routes',
       responses: ROUTE_RESPONSES,
       storedState,
     });
-    api.setResponse('POST /me/routes', SAVED_ROUTE, 201);
+    environment.api.setResponse('POST /me/routes', SAVED_ROUTE, 201);
     await pressControl(/Go home/);
     await pressControl(/via Gürtel/);
     await screen.findByText('Erdbergstraße 54, Wien');
-
+    environment.api.setResponse('GET /me/routes', { items: [SAVED_ROUTE] });
     await pressControl('Save');
+    await screen.findByRole('button', { name: 'Saved' });
+    return environment;
+  }
 
-    expect(await screen.findByText('Route saved')).toBeOnTheScreen();
+  it('saves an option, with the address of the current position', async () => {
+    const { api } = await saveCarOption();
+
     expect(api.getRequests('POST /me/routes')[0].body).toEqual({
       from: SAVED_ROUTE.from,
       to: PALACE,
       modes: ['car'],
     });
+  });
+
+  it('shows the saved option offline, although the response cache never held it', async () => {
+    const environment = await saveCarOption();
+
+    await restartApp(environment, {
+      sliceName: 'responseCache',
+      storedText: SAVED_ROUTE.name,
+      path: 'saved-route/route-1',
+      device: { network: 'offline' },
+    });
+
+    expect(await screen.findByText('9.4 km via Gürtel')).toBeOnTheScreen();
   });
 
   it('asks a guest to sign in', async () => {
@@ -78,7 +96,7 @@ describe('saved routes', () => {
     const environment = await openSavedRoute();
 
     await restartApp(environment, {
-      sliceName: 'responseCache',
+      sliceName: 'savedPlans',
       storedText: 'Gürtel',
       path: 'saved-route/route-1',
       device: { network: 'offline' },

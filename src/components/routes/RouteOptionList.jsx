@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import useRoutePlan from '../../hooks/useRoutePlan';
 import { MODE_ICONS, findFastestOption, getEmptyPlanReason, listNotableGaps } from '../../utils/routePlan';
 import NoticeBanner from '../common/NoticeBanner';
 import QueryView from '../common/QueryView';
@@ -27,12 +26,10 @@ function EmptyPlan({ plan }) {
   );
 }
 
-/** Loads and lists the options for `request`, the argument of `useRoutePlan` with labelled ends. */
-export default function RouteOptionList({ request }) {
+/** Lists the options of `query`, a result of `useRoutePlan`, between the labelled ends `from` and `to`. */
+export default function RouteOptionList({ query, from, to }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const query = useRoutePlan(request);
-  const { from, to } = request;
 
   function renderPlan(plan) {
     if (plan.items.length === 0) {

@@ -5,9 +5,9 @@ import usePlatform from '../../hooks/usePlatform';
 import useSavedRoutes from '../../hooks/useSavedRoutes';
 import useSnackbar from '../../hooks/useSnackbar';
 import { savedRouteApi } from '../../services/savedRouteApi';
-import { responseStored } from '../../store/slices/responseCacheSlice';
+import { savedPlanStored } from '../../store/slices/savedPlansSlice';
 import { getErrorText } from '../../utils/errorText';
-import { findMatchingSavedRoute, getPlanCacheKey } from '../../utils/routePlan';
+import { findMatchingSavedRoute } from '../../utils/routePlan';
 import ActionButton from '../common/ActionButton';
 
 const pickEnd = ({ lat, lng, label }) => ({ lat, lng, label });
@@ -29,14 +29,13 @@ export default function SaveRouteButton({ option, from, to }) {
       navigation.navigate('SignIn');
       return;
     }
-    const { error } = await saveRoute(route);
+    const { data, error } = await saveRoute(route);
     if (error) {
       showSnackbar(getErrorText(t, error, 'routes'));
       return;
     }
     // The option is then there offline, before the saved route was ever opened.
-    const plan = { items: [option], unavailableModes: [] };
-    dispatch(responseStored({ cacheKey: getPlanCacheKey(route), data: plan, loadedAtMs: Date.now() }));
+    dispatch(savedPlanStored({ routeId: data.id, options: [option], loadedAtMs: Date.now() }));
     haptics.confirm();
     showSnackbar(t('routes.detail.savedMessage'));
   }

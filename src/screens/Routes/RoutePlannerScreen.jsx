@@ -10,9 +10,14 @@ import PlannerLinks from '../../components/routes/PlannerLinks';
 import PlanSettings from '../../components/routes/PlanSettings';
 import RouteOptionList from '../../components/routes/RouteOptionList';
 import useCurrentPosition from '../../hooks/useCurrentPosition';
+import useRoutePlan from '../../hooks/useRoutePlan';
 import { useScreenResult } from '../../hooks/useScreenResult';
 import { modeToggled, selectRouteModes } from '../../store/slices/routesSlice';
 import { CURRENT_POSITION, resolveRouteEnd } from '../../utils/routePlan';
+
+function PlannedOptions(request) {
+  return <RouteOptionList query={useRoutePlan(request)} from={request.from} to={request.to} />;
+}
 
 export default function RoutePlannerScreen() {
   const { t } = useTranslation();
@@ -35,7 +40,7 @@ export default function RoutePlannerScreen() {
       return !ends.to && <DestinationShortcuts onSelect={chooseTo} />;
     }
     if (from && to) {
-      return <RouteOptionList request={{ from, to, modes, departAt }} />;
+      return <PlannedOptions from={from} to={to} modes={modes} departAt={departAt} />;
     }
     return location.isLocating ? (
       <SkeletonRows />
@@ -66,7 +71,7 @@ export default function RoutePlannerScreen() {
   return (
     <TabLayout header={header}>
       {renderPlan()}
-      <PlannerLinks position={location.position} alongRoute={from && to ? { from, to } : undefined} />
+      <PlannerLinks position={location.position} from={from} to={to} />
     </TabLayout>
   );
 }

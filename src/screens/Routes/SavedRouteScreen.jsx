@@ -11,13 +11,15 @@ import DetailLayout from '../../components/layout/DetailLayout';
 import DeleteRouteDialog from '../../components/routes/DeleteRouteDialog';
 import RenameRouteDialog from '../../components/routes/RenameRouteDialog';
 import RouteOptionList from '../../components/routes/RouteOptionList';
+import useSavedRoutePlan from '../../hooks/useSavedRoutePlan';
 import useSavedRoutes from '../../hooks/useSavedRoutes';
 
 function SavedRouteDetails({ savedRoute }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [openDialog, setOpenDialog] = useState(null);
-  const { from, to, modes } = savedRoute;
+  const planQuery = useSavedRoutePlan(savedRoute);
+  const { from, to } = savedRoute;
   const closeDialog = () => setOpenDialog(null);
 
   return (
@@ -26,7 +28,7 @@ function SavedRouteDetails({ savedRoute }) {
         <ListRow icon="circle-slice-8" title={from.label} subtitle={t('routes.planner.start')} />
         <ListRow icon="map-marker" tone="error" title={to.label} subtitle={t('routes.planner.destination')} />
       </RowGroup>
-      <RouteOptionList request={{ from, to, modes }} />
+      <RouteOptionList query={planQuery} from={from} to={to} />
       <RowGroup>
         <ListRow
           icon="traffic-cone"
