@@ -38,7 +38,7 @@ module.exports = defineConfig({
   ],
   webServer: [
     {
-      command: 'node e2e/support/startApi.mjs',
+      command: 'npm run build:console && node e2e/support/startApi.mjs',
       url: `${API_URL}/health`,
       env: { PORT: String(API_PORT) },
       timeout: SERVER_START_TIMEOUT_MS,

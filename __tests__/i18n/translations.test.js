@@ -1,3 +1,5 @@
+import consoleDe from '../../console/src/i18n/de.json';
+import consoleEn from '../../console/src/i18n/en.json';
 import de from '../../src/i18n/de';
 import en from '../../src/i18n/en';
 
@@ -12,4 +14,8 @@ function listKeys(texts, prefix = '') {
 
 it('has the same keys and placeholders in German and English', () => {
   expect(listKeys(de).sort()).toEqual(listKeys(en).sort());
+});
+
+it('has the same keys and placeholders in both languages of the console', () => {
+  expect(listKeys(consoleDe).sort()).toEqual(listKeys(consoleEn).sort());
 });

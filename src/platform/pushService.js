@@ -59,5 +59,6 @@ export function createPushService({ apiBaseUrl, getAccessToken, refreshAccessTok
     },
     onMessage: listener => subscribeToSocket(socket, 'caseChanged', listener),
     onTokenChange: listener => subscribeToSocket(socket, 'connect', () => listener(socket.id)),
+    onDisconnect: listener => subscribeToSocket(socket, 'disconnect', listener),
   };
 }

@@ -1,0 +1,15 @@
+import { baseApi } from '../../../src/api/baseApi';
+
+/** @typedef {import('../../../src/api/schema').components['schemas']['StaffConfig']} StaffConfig */
+/** @typedef {import('../../../src/api/schema').components['schemas']['DataStatus']} DataStatus */
+
+export const operationsApi = baseApi.enhanceEndpoints({ addTagTypes: ['StaffConfig'] }).injectEndpoints({
+  endpoints: builder => ({
+    getStaffConfig: builder.query({ query: () => '/staff/config', providesTags: ['StaffConfig'] }),
+    updateRemoteConfig: builder.mutation({
+      query: data => ({ url: '/staff/config', method: 'PATCH', data }),
+      invalidatesTags: ['StaffConfig'],
+    }),
+    getDataStatus: builder.query({ query: () => '/staff/data-status' }),
+  }),
+});
