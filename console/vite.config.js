@@ -8,5 +8,9 @@ export default defineConfig({
   // The modules shared with the app use React Native's name for the global object.
   define: { global: 'globalThis' },
   server: { host: '127.0.0.1', strictPort: true },
-  build: { chunkSizeWarningLimit: 1500 },
+  build: {
+    chunkSizeWarningLimit: 1500,
+    // React libraries carry "use client", which means nothing without server components.
+    rolldownOptions: { checks: { moduleLevelDirective: false } },
+  },
 });

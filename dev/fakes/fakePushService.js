@@ -47,5 +47,6 @@ export function createFakePushService(device) {
     },
     onMessage: messages.subscribe,
     onTokenChange: tokens.subscribe,
+    onDisconnect: createEmitter().subscribe,
   };
 }

@@ -1,27 +1,43 @@
 const { jpegBase64 } = require('../../dev/fakes/samplePhoto.json');
 const { dispatchCase, getInstantInMinutes } = require('../support/breakdown');
-const { CONSOLE_URL, CONSOLE_VIEWPORT, openConsole, requestBreakdownHelp, requestHelpAbroad, signInToConsole } = require('../support/console');
+const {
+  CONSOLE_URL,
+  CONSOLE_VIEWPORT,
+  openConsole,
+  requestBreakdownHelp,
+  requestHelpAbroad,
+  signInToConsole,
+} = require('../support/console');
 const { callApi, createAccount, expect } = require('../support/fixtures');
 const { captureFlow } = require('../support/screenCapture');
 const { postTrafficReport } = require('../support/trafficReports');
 
-const TEXTS = { de: require('../../console/src/i18n/de.json'), en: require('../../console/src/i18n/en.json') };
+const TEXTS = {
+  de: require('../../console/src/i18n/de.json'),
+  en: require('../../console/src/i18n/en.json'),
+};
 const NARROW_VIEWPORT = { width: 1024, height: 700 };
 
 /** `walkScreens` also receives the console's `texts`, and `press(name)` for the button that comes last in the page. */
 function captureConsoleFlow(title, walkScreens) {
-  captureFlow(`console: ${title}`, async ({ page, t, capture, variant: { languageCode, colorScheme, width } }) => {
-    await page.setViewportSize(width === 320 ? NARROW_VIEWPORT : CONSOLE_VIEWPORT);
-    await page.emulateMedia({ colorScheme });
-    await page.addInitScript(language => localStorage.setItem('wegwart-console:language', language), languageCode);
-    await walkScreens({
-      page,
-      t,
-      texts: TEXTS[languageCode],
-      press: name => page.getByRole('button', { name, exact: true }).last().click(),
-      capture: screenName => capture(`console-${screenName}`),
-    });
-  });
+  captureFlow(
+    `console: ${title}`,
+    async ({ page, t, capture, variant: { languageCode, colorScheme, width } }) => {
+      await page.setViewportSize(width === 320 ? NARROW_VIEWPORT : CONSOLE_VIEWPORT);
+      await page.emulateMedia({ colorScheme });
+      await page.addInitScript(
+        language => localStorage.setItem('wegwart-console:language', language),
+        languageCode,
+      );
+      await walkScreens({
+        page,
+        t,
+        texts: TEXTS[languageCode],
+        press: name => page.getByRole('button', { name, exact: true }).last().click(),
+        capture: screenName => capture(`console-${screenName}`),
+      });
+    },
+  );
 }
 
 captureConsoleFlow('entry and states', async ({ page, texts, press, capture }) => {
@@ -43,10 +59,21 @@ captureConsoleFlow('entry and states', async ({ page, texts, press, capture }) =
 });
 
 captureConsoleFlow('dispatch', async ({ page, t, texts, press, capture }) => {
-  const { account, breakdownCase } = await requestBreakdownHelp({ note: 'Zwei Kinder an Bord, wir warten im Auto.' });
-  await callApi('POST /me/family-members', { account, body: { firstName: 'Jonas', birthDate: '2016-04-12' } });
-  await callApi(`PATCH /breakdown/${breakdownCase.id}`, { account, body: { locationDescription: 'Nebenfahrbahn vor der Apotheke' } });
-  const overdue = await requestBreakdownHelp({ category: 'tyre', locationDescription: 'A2 Richtung Graz, km 41' });
+  const { account, breakdownCase } = await requestBreakdownHelp({
+    note: 'Zwei Kinder an Bord, wir warten im Auto.',
+  });
+  await callApi('POST /me/family-members', {
+    account,
+    body: { firstName: 'Jonas', birthDate: '2016-04-12' },
+  });
+  await callApi(`PATCH /breakdown/${breakdownCase.id}`, {
+    account,
+    body: { locationDescription: 'Nebenfahrbahn vor der Apotheke' },
+  });
+  const overdue = await requestBreakdownHelp({
+    category: 'tyre',
+    locationDescription: 'A2 Richtung Graz, km 41',
+  });
   await dispatchCase(overdue.account, { state: 'dispatched', etaAt: getInstantInMinutes(-4) });
   await openConsole(page, `dispatch/${breakdownCase.id}`);
   await capture('dispatch-new');
@@ -77,7 +104,12 @@ captureConsoleFlow('dispatch', async ({ page, t, texts, press, capture }) => {
 });
 
 captureConsoleFlow('abroad', async ({ page, texts, press, capture }) => {
-  const { account, abroadCase } = await requestHelpAbroad({ situation: 'accident', hasInjuries: true, lat: 46.0711, lng: 13.2346 });
+  const { account, abroadCase } = await requestHelpAbroad({
+    situation: 'accident',
+    hasInjuries: true,
+    lat: 46.0711,
+    lng: 13.2346,
+  });
   const sendMessage = text => callApi(`POST /abroad/${abroadCase.id}/messages`, { account, body: { text } });
   await sendMessage('Auffahrunfall bei Udine. Die Rettung ist schon da.');
   await openConsole(page, `abroad/${abroadCase.id}`);
@@ -95,7 +127,10 @@ captureConsoleFlow('abroad', async ({ page, texts, press, capture }) => {
 
 captureConsoleFlow('moderation', async ({ page, texts, press, capture }) => {
   const photo = new Blob([Buffer.from(jpegBase64, 'base64')], { type: 'image/jpeg' });
-  await postTrafficReport(await createAccount('member'), { text: 'Tiefes Schlagloch auf der rechten Spur.', photo });
+  await postTrafficReport(await createAccount('member'), {
+    text: 'Tiefes Schlagloch auf der rechten Spur.',
+    photo,
+  });
   await openConsole(page, 'price-reports');
   await capture('price-reports');
   await page.getByRole('link', { name: texts.traffic.title }).click();
@@ -135,6 +170,14 @@ captureConsoleFlow('administration', async ({ page, t, texts, press, capture }) 
   await capture('data-status');
   await page.getByRole('link', { name: texts.config.title }).click();
   await capture('config');
+  await press(texts.password.title);
+  await page.getByLabel(texts.fields.currentPassword).fill('not-the-password');
+  await page.getByLabel(texts.fields.newPassword).fill('a-long-new-password');
+  await press(t('common.save'));
+  await expect(page.getByText(texts.errors.wrong_password)).toBeVisible();
+  await capture('password');
+  page.once('dialog', dialog => dialog.accept());
+  await page.keyboard.press('Escape');
   await press(t('common.edit'));
   await page.getByLabel(texts.fields.privacyUrl).fill('wegwart.example');
   await press(t('common.save'));

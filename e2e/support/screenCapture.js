@@ -43,6 +43,7 @@ function captureFlow(title, walkScreens) {
         t: createTranslator(variantDevice.languageCode).t,
         open: options => openApp(page, { ...options, device: { ...variantDevice, ...options?.device } }),
         capture: screenName => saveScreen(page, { variantName, screenName }),
+        variant: VARIANTS[variantName],
       });
     });
   }

@@ -10,6 +10,7 @@ export const operationsApi = baseApi.enhanceEndpoints({ addTagTypes: ['StaffConf
       query: data => ({ url: '/staff/config', method: 'PATCH', data }),
       invalidatesTags: ['StaffConfig'],
     }),
+    changeStaffPassword: builder.mutation({ query: data => ({ url: '/me/password', method: 'POST', data }) }),
     getDataStatus: builder.query({ query: () => '/staff/data-status' }),
   }),
 });

@@ -5,6 +5,7 @@ import { isInServiceArea, parseCoordinates } from './coordinates';
 const MAX_ETA_MINUTES = 720;
 
 const requiredText = string().trim().required('common.errors.required');
+const requiredPassword = string().required('common.errors.required');
 const optionalText = string().trim();
 const optionalDate = string()
   .nullable()
@@ -21,7 +22,12 @@ const isEtaInRange = text => /^\d+$/.test(text) && Number(text) >= 1 && Number(t
 
 export const signInSchema = object({
   email: requiredText,
-  password: string().required('common.errors.required'),
+  password: requiredPassword,
+});
+
+export const passwordChangeSchema = object({
+  currentPassword: requiredPassword,
+  newPassword: requiredPassword,
 });
 
 export const patrolSchema = object({

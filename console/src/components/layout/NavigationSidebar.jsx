@@ -1,4 +1,5 @@
-import { Database, Fuel, Globe, LogOut, Settings, TrafficCone, Users, Wrench } from 'lucide-react';
+import { Database, Fuel, Globe, KeyRound, LogOut, Settings, TrafficCone, Users, Wrench } from 'lucide-react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { NavLink } from 'react-router';
@@ -8,6 +9,7 @@ import StatusTag from '../common/StatusTag';
 import useClock from '../../hooks/useClock';
 import BrandMark from './BrandMark';
 import LanguageButton from './LanguageButton';
+import PasswordDialog from './PasswordDialog';
 
 const ITEM_CLASSES =
   'flex min-h-10 w-full items-center gap-3 rounded-lg px-3 font-medium text-on-header-variant outline-on-header hover:bg-on-header/10 aria-[current=page]:bg-on-header/15 aria-[current=page]:text-on-header';
@@ -28,6 +30,7 @@ export default function NavigationSidebar({ profile, workload, connectionStatus 
   const { formatTime } = useFormatters();
   const dispatch = useDispatch();
   const nowMs = useClock();
+  const [isChangingPassword, setIsChangingPassword] = useState(false);
   return (
     <header className="flex w-56 shrink-0 flex-col gap-5 overflow-y-auto bg-header p-3 text-on-header">
       <BrandMark />
@@ -68,11 +71,16 @@ export default function NavigationSidebar({ profile, workload, connectionStatus 
           <p className="truncate text-on-header-variant">{profile.displayName}</p>
         </div>
         <LanguageButton className={ITEM_CLASSES} />
+        <button type="button" className={ITEM_CLASSES} onClick={() => setIsChangingPassword(true)}>
+          <KeyRound size={18} />
+          {t('console.password.title')}
+        </button>
         <button type="button" className={ITEM_CLASSES} onClick={() => dispatch(signOut())}>
           <LogOut size={18} />
           {t('console.signOut')}
         </button>
       </div>
+      {isChangingPassword && <PasswordDialog onClose={() => setIsChangingPassword(false)} />}
     </header>
   );
 }
