@@ -4,13 +4,16 @@ import { createLocation } from '../../src/platform/location';
 const NOW_MS = Date.parse('2027-01-12T09:00:00Z');
 const HOUR_MS = 3_600_000;
 
-function emitFix(latitude, timestamp) {
-  emitNativeEvent('geolocationDidChange', { coords: { latitude, longitude: 16.4, accuracy: 12 }, timestamp });
+function emitFix(latitude, timestamp, accuracy = 12) {
+  emitNativeEvent('geolocationDidChange', { coords: { latitude, longitude: 16.4, accuracy }, timestamp });
 }
 
 /** `result` resolves to the position or to the error's code. */
-async function startRequest({ permissionStatus = 'granted', maximumAgeMs = 0 } = {}) {
-  const location = createLocation({ check: async () => permissionStatus });
+async function startRequest({ permissionStatus = 'granted', isPrecise = true, maximumAgeMs = 0 } = {}) {
+  const location = createLocation({
+    checkPermission: async () => permissionStatus,
+    hasPreciseLocation: async () => isPrecise,
+  });
   const result = location.getCurrentPosition({ maximumAgeMs }).catch(error => error.code);
   await jest.advanceTimersByTimeAsync(0);
   return { result };
@@ -59,6 +62,45 @@ it('serves concurrent requests from one native watch', async () => {
 
   expect([await first.result, await second.result]).toMatchObject([{ lat: 48.2 }, { lat: 48.2 }]);
   expect(nativeModules.RNCGeolocation.startObserving).toHaveBeenCalledTimes(1);
+});
+
+it('serves a request that starts after one of two overlapping requests has ended', async () => {
+  await startRequest();
+  await jest.advanceTimersByTimeAsync(5000);
+  await startRequest();
+  await jest.advanceTimersByTimeAsync(10_000);
+  const { result } = await startRequest();
+  await jest.advanceTimersByTimeAsync(5000);
+
+  emitFix(48.2, Date.now());
+
+  expect(await result).toMatchObject({ lat: 48.2 });
+});
+
+it('prefers the GPS fix that follows a cell tower fix', async () => {
+  const { result } = await startRequest();
+
+  emitFix(48.1, NOW_MS, 1400);
+  emitFix(48.2, NOW_MS + 2000, 12);
+
+  expect(await result).toMatchObject({ lat: 48.2 });
+});
+
+it('returns the cell tower fix when no better one follows within 4 seconds', async () => {
+  const { result } = await startRequest();
+
+  emitFix(48.1, NOW_MS, 1400);
+  await jest.advanceTimersByTimeAsync(4000);
+
+  expect(await result).toMatchObject({ lat: 48.1, accuracyMeters: 1400 });
+});
+
+it('accepts a ten-minute-old fix with the approximate permission', async () => {
+  const { result } = await startRequest({ isPrecise: false });
+
+  emitFix(48.1, NOW_MS - 600_000, 3000);
+
+  expect(await result).toMatchObject({ lat: 48.1 });
 });
 
 it('times out after 15 seconds and stops the watch', async () => {

@@ -12,7 +12,7 @@ import GoogleMapMarker from './map/GoogleMapMarker';
 import { GoogleMapCircle, GoogleMapPolygon, GoogleMapPolyline } from './map/GoogleMapShapes';
 import GoogleMapView from './map/GoogleMapView';
 import { createNotifications } from './notifications';
-import { permissions } from './permissions';
+import { hasPreciseLocation, permissions } from './permissions';
 import { createPushService } from './pushService';
 import { share } from './share';
 import NativeBuildInfo from './specs/NativeBuildInfo';
@@ -40,7 +40,7 @@ export function createPlatform({ apiBaseUrl, buildConfig }) {
     keychain: createKeychain(AsyncStorage),
     linking: createLinking(),
     locale,
-    location: createLocation(permissions),
+    location: createLocation({ checkPermission: permissions.check, hasPreciseLocation }),
     notifications: createNotifications(),
     permissions,
     share,

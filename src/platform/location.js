@@ -2,10 +2,39 @@ import Geolocation from '@react-native-community/geolocation';
 import { PlatformError } from './platformError';
 
 const FIX_TIMEOUT_MS = 15_000;
+// Outside towns the first fix often comes from a cell tower, a few seconds before the one from GPS.
+const MAX_ACCURATE_FIX_METERS = 100;
+const REFINEMENT_TIMEOUT_MS = 4000;
+// With the approximate permission, both systems renew the position only a few times an hour.
+const APPROXIMATE_FIX_AGE_MS = 20 * 60_000;
 const UPDATE_INTERVAL_MS = 1000;
 const PERMISSION_DENIED_CODE = 1;
 
-function toPosition({ coords, timestamp }) {
+const observers = new Set();
+let watchId = null;
+
+/**
+ * Shares one watch between all `{ onFix, onError }` observers. The library numbers a watch by the count of open
+ * ones, so overlapping watches get the same ID. Its getCurrentPosition is unsafe too: with Play services it ignores
+ * its timeout, and overlapping calls overwrite each other's callback.
+ */
+function observeFixes(observer, maximumAgeMs) {
+  observers.add(observer);
+  watchId ??= Geolocation.watchPosition(
+    fix => observers.forEach(({ onFix }) => onFix(fix)),
+    error => observers.forEach(({ onError }) => onError(error)),
+    { enableHighAccuracy: true, distanceFilter: 0, interval: UPDATE_INTERVAL_MS, maximumAge: maximumAgeMs },
+  );
+  return () => {
+    observers.delete(observer);
+    if (observers.size === 0) {
+      Geolocation.clearWatch(watchId);
+      watchId = null;
+    }
+  };
+}
+
+function convertToPosition({ coords, timestamp }) {
   return {
     lat: coords.latitude,
     lng: coords.longitude,
@@ -14,54 +43,55 @@ function toPosition({ coords, timestamp }) {
   };
 }
 
-/**
- * Watches until the first usable fix. The library's getCurrentPosition is unsafe with Play services: it ignores its
- * timeout, cannot be cancelled, and overlapping calls overwrite each other's callback.
- */
-function waitForFix(maximumAgeMs) {
+/** Resolves to the first fix within both limits, or to the latest inaccurate one after REFINEMENT_TIMEOUT_MS. */
+function waitForFix({ maximumAgeMs, maxAccuracyMeters }) {
   const oldestTimestampMs = Date.now() - maximumAgeMs;
   let previousTimestampMs = null;
+  let position = null;
   let failureCode = 'timeout';
 
   return new Promise((resolve, reject) => {
-    function stopWatching() {
+    function settleRequest() {
       clearTimeout(timeoutId);
-      Geolocation.clearWatch(watchId);
+      stopObserving();
+      if (position) {
+        resolve(position);
+      } else {
+        reject(new PlatformError(failureCode, `The position request failed with code "${failureCode}"`));
+      }
     }
 
-    function handleFix(fix) {
+    function onFix(fix) {
       // A watch may begin with a cached fix. A later one is live, even if the device's clock runs ahead of GPS time.
       const isLive = previousTimestampMs !== null && fix.timestamp > previousTimestampMs;
       previousTimestampMs = fix.timestamp;
-      if (isLive || fix.timestamp >= oldestTimestampMs) {
-        stopWatching();
-        resolve(toPosition(fix));
+      if (!isLive && fix.timestamp < oldestTimestampMs) {
+        return;
+      }
+      if (position === null) {
+        clearTimeout(timeoutId);
+        timeoutId = setTimeout(settleRequest, REFINEMENT_TIMEOUT_MS);
+      }
+      position = convertToPosition(fix);
+      if (position.accuracyMeters <= maxAccuracyMeters) {
+        settleRequest();
       }
     }
 
-    function handleError(error) {
-      if (error.code === PERMISSION_DENIED_CODE) {
-        stopWatching();
-        reject(new PlatformError('denied', error.message));
-      }
+    function onError({ code }) {
       // Both systems also report "unavailable" while they are still searching, so the watch continues.
-      failureCode = 'unavailable';
+      failureCode = code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable';
+      if (failureCode === 'denied') {
+        settleRequest();
+      }
     }
 
-    const timeoutId = setTimeout(() => {
-      stopWatching();
-      reject(new PlatformError(failureCode, `No position within ${FIX_TIMEOUT_MS} ms`));
-    }, FIX_TIMEOUT_MS);
-    const watchId = Geolocation.watchPosition(handleFix, handleError, {
-      enableHighAccuracy: true,
-      distanceFilter: 0,
-      interval: UPDATE_INTERVAL_MS,
-      maximumAge: maximumAgeMs,
-    });
+    let timeoutId = setTimeout(settleRequest, FIX_TIMEOUT_MS);
+    const stopObserving = observeFixes({ onFix, onError }, maximumAgeMs);
   });
 }
 
-export function createLocation(permissions) {
+export function createLocation({ checkPermission, hasPreciseLocation }) {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,
     authorizationLevel: 'whenInUse',
@@ -72,10 +102,12 @@ export function createLocation(permissions) {
   return {
     async getCurrentPosition({ maximumAgeMs = 0 } = {}) {
       // Without the permission iOS never answers and Android throws natively.
-      if ((await permissions.check('location')) !== 'granted') {
+      if ((await checkPermission('location')) !== 'granted') {
         throw new PlatformError('denied', 'The location permission is not granted');
       }
-      return waitForFix(maximumAgeMs);
+      return (await hasPreciseLocation())
+        ? waitForFix({ maximumAgeMs, maxAccuracyMeters: MAX_ACCURATE_FIX_METERS })
+        : waitForFix({ maximumAgeMs: APPROXIMATE_FIX_AGE_MS, maxAccuracyMeters: Infinity });
     },
   };
 }

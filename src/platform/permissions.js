@@ -25,13 +25,20 @@ const STATUSES = {
   unavailable: 'blocked',
 };
 
+/** False if the user has granted the approximate position only. Call it with the location permission granted. */
+export async function hasPreciseLocation() {
+  return Platform.OS === 'ios'
+    ? (await checkLocationAccuracy()) === 'full'
+    : (await check(ACCESS_FINE_LOCATION)) === 'granted';
+}
+
 // Each resolver takes `isRequest`: true shows the system prompt where one is still possible.
 
 async function resolveLocation(isRequest) {
   if (Platform.OS === 'ios') {
     return (isRequest ? request : check)(LOCATION_WHEN_IN_USE);
   }
-  // Android wants both in one request. The user may grant the approximate one only, which is enough here.
+  // Android requires both in one request. The user may grant the approximate one only, which is enough here.
   const statuses = await (isRequest ? requestMultiple : checkMultiple)([
     ACCESS_FINE_LOCATION,
     ACCESS_COARSE_LOCATION,
@@ -46,11 +53,11 @@ async function resolveBackgroundLocation(isRequest) {
   if (foregroundStatus !== 'granted') {
     return foregroundStatus;
   }
-  if (Platform.OS === 'ios') {
-    return (await checkLocationAccuracy()) === 'full' ? resolvePermission(LOCATION_ALWAYS) : 'blocked';
-  }
-  if ((await check(ACCESS_FINE_LOCATION)) !== 'granted') {
+  if (!(await hasPreciseLocation())) {
     return 'blocked';
+  }
+  if (Platform.OS === 'ios') {
+    return resolvePermission(LOCATION_ALWAYS);
   }
   return Platform.Version < FIRST_API_LEVEL_WITH_BACKGROUND_PERMISSION
     ? 'granted'
