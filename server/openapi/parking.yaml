@@ -8,7 +8,9 @@ paths:
         - { name: bbox, in: query, explode: false, schema: { $ref: '#/components/schemas/Bbox' } }
         - name: detail
           in: query
-          description: overview simplifies the shapes and leaves out lines and areas under 2 ha.
+          description: >-
+            overview simplifies areas of 2 ha or more to about 10 m and leaves out all other shapes. full lists every
+            zone, and simplifies those areas only in a box that is wider than 0.2 degrees.
           schema: { type: string, enum: [full, overview], default: full }
       responses:
         '200':

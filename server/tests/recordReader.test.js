@@ -42,6 +42,11 @@ describe('record reader', () => {
 
   it.each([
     ['Windows-1252', Buffer.from(`${HEADER}\n${ROW}`, 'latin1'), 'Line 2 is not UTF-8 text'],
+    [
+      'a Windows-1252 header',
+      Buffer.from('id;name;Breitengrad;Längengrad\n1;A;48,1;16,3', 'latin1'),
+      'Speichern unter and "CSV UTF-8',
+    ],
     ['a workbook', Buffer.from('504b030414', 'hex'), 'workbook'],
     ['an empty file', '', 'no header row'],
     ['a header alone', HEADER, 'no records'],

@@ -42,6 +42,21 @@ describe('GET /zones', () => {
     });
   });
 
+  it.each([
+    ['a narrow box', '16.3,48.2,16.32,48.22', 6],
+    ['all of Austria', '9,46,18,50', 5],
+  ])('for %s (%s) gives a district with a 1 m dent %i positions', async (title, bbox, expectedCount) => {
+    const context = await createTestContext();
+    const dentedRing = DISTRICT.geometry.coordinates[0].toSpliced(1, 0, [16.31, 48.20001]);
+    await importZoneFeatures(context, [
+      createZoneFeature({}, { type: 'Polygon', coordinates: [dentedRing] }),
+    ]);
+
+    const response = await context.api.get(`/zones?bbox=${bbox}`);
+
+    expect(response.body.items[0].polygon.coordinates[0]).toHaveLength(expectedCount);
+  });
+
   it('requires a city or a box', async () => {
     const { api } = await createTestContext();
 

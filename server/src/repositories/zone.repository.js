@@ -19,6 +19,11 @@ function createJsonColumn(geometryColumn) {
 
 const JSON_QUERIES = {
   full: { table: 'zones', columns: createJsonColumn('geometry_json'), condition: 'TRUE' },
+  simplified: {
+    table: 'zones',
+    columns: createJsonColumn('coalesce(overview_geometry_json, geometry_json)'),
+    condition: 'TRUE',
+  },
   overview: {
     table: 'zones',
     columns: createJsonColumn('overview_geometry_json'),
@@ -26,7 +31,7 @@ const JSON_QUERIES = {
   },
 };
 
-/** `detail` is "full" or "overview". */
+/** `detail` is "full", "simplified" or "overview". */
 export function listZoneJsonInBounds(database, { bounds, detail }) {
   return listRowsInBounds(database, JSON_QUERIES[detail], bounds).map(row => row.zoneJson);
 }

@@ -5,6 +5,9 @@ import { parseBounds } from '../utils/geometry.js';
 import { getOpeningHours } from '../utils/openingHours.js';
 import { getZoneHours } from '../utils/parkingRules.js';
 
+// About 15 km. A map that is so wide cannot show the exact outline of a district.
+const MAX_FULL_DETAIL_WIDTH_DEGREES = 0.2;
+
 const CITIES_BY_LOWER_CASE_NAME = new Map(
   [...ZONE_CITIES.map(city => [city, city]), ...Object.entries(ZONE_CITY_SYNONYMS)].map(([name, city]) => [
     name.toLowerCase(),
@@ -18,7 +21,9 @@ export function listZoneJson({ database }, { city, bbox, detail }) {
     throw new InvalidFieldError('bbox', 'invalid', 'Exactly one of city and bbox is required');
   }
   if (bbox) {
-    return listZoneJsonInBounds(database, { bounds: parseBounds(bbox), detail });
+    const bounds = parseBounds(bbox);
+    const isSimplified = detail === 'full' && bounds.east - bounds.west > MAX_FULL_DETAIL_WIDTH_DEGREES;
+    return listZoneJsonInBounds(database, { bounds, detail: isSimplified ? 'simplified' : detail });
   }
   const knownCity = CITIES_BY_LOWER_CASE_NAME.get(city.trim().toLowerCase());
   return knownCity ? listZoneJsonInCity(database, { city: knownCity, detail }) : [];

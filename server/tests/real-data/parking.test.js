@@ -1,3 +1,4 @@
+import { gzipSync } from 'node:zlib';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { runImport } from '../../src/importers/index.js';
 import { getRealDataPath } from '../support/realData.js';
@@ -57,6 +58,13 @@ describe('real parking files', () => {
     const zones = await listItems(`/zones?city=${city}`);
 
     expect(zones.filter(zone => zone.residentsOnly === residentsOnly)).toHaveLength(expectedCount);
+  });
+
+  it('list all 2,059 zones of Austria in under 150 KB', async () => {
+    const zones = await listItems(`/zones?bbox=${AUSTRIA}`);
+
+    expect(zones).toHaveLength(2059);
+    expect(gzipSync(JSON.stringify(zones)).length).toBeLessThan(150_000);
   });
 
   it.each([

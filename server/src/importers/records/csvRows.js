@@ -3,6 +3,10 @@ import { CsvError, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { OperatorError } from '../../errors.js';
 
+export const SAVE_AS_CSV_INSTRUCTION =
+  'In Excel choose File > Save As and the type "CSV UTF-8 (Comma delimited)"; ' +
+  'in German, Datei > Speichern unter and "CSV UTF-8 (durch Trennzeichen getrennt)"';
+
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_LINE = 30;
 const MAX_ROW_BYTES = 64 * 1024;
@@ -35,10 +39,16 @@ function findHeader(fileHead, countKnownColumns) {
   return candidates[0];
 }
 
-function checkCells(cells, columnCount, location) {
+function checkEncoding(cells, location) {
   if (cells.some(cell => cell.includes(REPLACEMENT_CHARACTER))) {
-    throw new OperatorError(`${location} is not UTF-8 text; save the file as "CSV UTF-8"`);
+    throw new OperatorError(
+      `${location} is not UTF-8 text; Excel's plain "CSV" type writes Windows-1252. ${SAVE_AS_CSV_INSTRUCTION}`,
+    );
   }
+}
+
+function checkCells(cells, columnCount, location) {
+  checkEncoding(cells, location);
   if (cells.length < columnCount) {
     throw new OperatorError(
       `${location} has ${cells.length} values but the header has ${columnCount}; is the file cut off?`,
@@ -91,5 +101,6 @@ async function* streamRows({ filePath, onProgress }, { delimiter, rowIndex, colu
 /** Returns `{ columnNames, rows }`; `rows` streams `{ location, cells }`. */
 export function openCsvRows(options, { fileHead, countKnownColumns }) {
   const header = findHeader(fileHead, countKnownColumns);
+  checkEncoding(header.columnNames, 'The header row');
   return { columnNames: header.columnNames, rows: streamRows(options, header) };
 }

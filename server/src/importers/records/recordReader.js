@@ -8,7 +8,7 @@ import {
   listUnreadColumns,
   parseCells,
 } from './columnBinding.js';
-import { openCsvRows } from './csvRows.js';
+import { openCsvRows, SAVE_AS_CSV_INSTRUCTION } from './csvRows.js';
 import { createNumberField } from './fields.js';
 import { openGeoJsonRows } from './geoJsonRows.js';
 import { checkPosition, GEOMETRY_TYPES, parseGeometry } from './geometry.js';
@@ -34,7 +34,7 @@ function readFileHead(filePath) {
   const byteCount = fs.readSync(fileDescriptor, buffer);
   fs.closeSync(fileDescriptor);
   if (SPREADSHEET_SIGNATURES.includes(buffer.toString('hex', 0, 4))) {
-    throw new OperatorError('The file is a workbook or an archive; save its content as "CSV UTF-8"');
+    throw new OperatorError(`The file is a workbook or an archive. ${SAVE_AS_CSV_INSTRUCTION}`);
   }
   return buffer.subarray(0, byteCount);
 }
