@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { baseApi } from '../src/api/baseApi';
 import ActionButton from '../src/components/common/ActionButton';
 import ConfirmDialog from '../src/components/common/ConfirmDialog';
@@ -8,16 +8,19 @@ import IconAction from '../src/components/common/IconAction';
 import usePlatform from '../src/hooks/usePlatform';
 import useSnackbar from '../src/hooks/useSnackbar';
 import { signIn, signOut } from '../src/services/sessionApi';
+import { selectIsSignedIn } from '../src/store/slices/sessionSlice';
+import { sendNextStatus } from './scriptedPush';
 
 const testLoginApi = baseApi.injectEndpoints({
   endpoints: builder => ({ listTestLogins: builder.query({ query: () => '/dev/accounts' }) }),
 });
 
-/** A button at the screen's edge that signs in with one of the dev server's test accounts. */
-export default function TestLoginPicker() {
+/** A button at the screen's edge that signs in with a test account and scripts the fake push service of `pushDevice`. */
+export default function PhoneDevMenu({ pushDevice }) {
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
-  const { apiBaseUrl } = usePlatform();
+  const { apiBaseUrl, keychain } = usePlatform();
+  const isSignedIn = useSelector(selectIsSignedIn);
   const [isOpen, setIsOpen] = useState(false);
   const { data, error } = testLoginApi.useListTestLoginsQuery(undefined, { skip: !isOpen });
   const accounts = data?.items.filter(({ role }) => role !== 'staff') ?? [];
@@ -32,23 +35,29 @@ export default function TestLoginPicker() {
     }
   }
 
+  async function pushNextStatus() {
+    setIsOpen(false);
+    const tokens = await keychain.getTokens();
+    showSnackbar(await sendNextStatus(pushDevice, { apiBaseUrl, tokens }).catch(({ message }) => message));
+  }
+
   return (
     <>
       <IconAction
         icon="account-switch"
-        label="Test login"
+        label="Dev menu"
         isFloating
         onPress={() => setIsOpen(true)}
         style={styles.button}
       />
       <ConfirmDialog
         isVisible={isOpen}
-        title="Test login"
+        title="Dev menu"
         text={
           error &&
           `GET ${apiBaseUrl}/dev/accounts failed with code "${error.code}". Is the dev server running?`
         }
-        confirmLabel="Guest"
+        confirmLabel="Sign out"
         onConfirm={() => switchAccount(null)}
         onDismiss={() => setIsOpen(false)}
       >
@@ -56,10 +65,11 @@ export default function TestLoginPicker() {
           <ActionButton
             key={account.role}
             variant="tonal"
-            label={account.role}
+            label={`Sign in as ${account.role}`}
             onPress={() => switchAccount(account)}
           />
         ))}
+        {isSignedIn && <ActionButton label="Send the next breakdown status" onPress={pushNextStatus} />}
       </ConfirmDialog>
     </>
   );

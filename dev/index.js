@@ -7,7 +7,7 @@ import { createPlatform } from '../src/platform/createPlatform';
 import { startPartnerAlertDelivery } from '../src/services/partnerAlertDelivery';
 import { createFakeDevice } from './fakes/fakeDevice';
 import { createFakePushService } from './fakes/fakePushService';
-import TestLoginPicker from './TestLoginPicker';
+import PhoneDevMenu from './PhoneDevMenu';
 
 // On Android, `adb reverse tcp:3000 tcp:3000` makes this address reach the development machine.
 const DEV_SERVER_URL = 'http://localhost:3000';
@@ -22,7 +22,7 @@ startPartnerAlertDelivery(platform);
 function DevPhoneApp() {
   return (
     <App platform={platform}>
-      <TestLoginPicker />
+      <PhoneDevMenu pushDevice={pushDevice} />
     </App>
   );
 }
