@@ -1,4 +1,5 @@
 import { emitNativeEvent, nativeModules } from './support/nativeModules';
+import { AlarmType, AndroidNotificationSetting } from '@notifee/react-native';
 import { createNotifications } from '../../src/platform/notifications';
 
 const NOTIFICATION = {
@@ -9,11 +10,12 @@ const NOTIFICATION = {
   url: 'wegwart://partners/b1',
 };
 const PRESS_EVENT = { type: 1, detail: { notification: { data: { url: 'wegwart://partners/b1' } } } };
-const INEXACT_ALLOW_WHILE_IDLE = 1;
-const { createChannel, createTriggerNotification, displayNotification } = nativeModules.NotifeeApiModule;
+const { createChannel, createTriggerNotification, displayNotification, getNotificationSettings } =
+  nativeModules.NotifeeApiModule;
 
 beforeEach(() => {
   jest.clearAllMocks();
+  getNotificationSettings.mockResolvedValue({ android: { alarm: AndroidNotificationSetting.ENABLED } });
 });
 
 it('creates the channel and shows a notification that opens the app', async () => {
@@ -26,14 +28,25 @@ it('creates the channel and shows a notification that opens the app', async () =
   });
 });
 
-it('schedules with an alarm that fires in Doze', async () => {
+it('shows angle brackets as text', async () => {
+  await createNotifications().show({ ...NOTIFICATION, body: 'Kinder <b> & Co' });
+
+  expect(displayNotification.mock.calls[0][0].body).toBe('Kinder &lt;b> &amp; Co');
+});
+
+it.each([
+  ['ENABLED', 'SET_EXACT_AND_ALLOW_WHILE_IDLE', true],
+  ['DISABLED', 'SET_AND_ALLOW_WHILE_IDLE', false],
+])('with exact alarms %s, schedules with the alarm type %s', async (setting, alarmType, isExact) => {
   const timestampMs = Date.parse('2099-01-12T10:00:00Z');
+  getNotificationSettings.mockResolvedValue({ android: { alarm: AndroidNotificationSetting[setting] } });
 
-  await createNotifications().schedule({ ...NOTIFICATION, timestampMs });
+  const result = await createNotifications().schedule({ ...NOTIFICATION, timestampMs });
 
+  expect(result).toEqual({ isExact });
   expect(createTriggerNotification.mock.calls[0][1]).toMatchObject({
     timestamp: timestampMs,
-    alarmManager: { type: INEXACT_ALLOW_WHILE_IDLE },
+    alarmManager: { type: AlarmType[alarmType] },
   });
 });
 

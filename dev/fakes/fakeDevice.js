@@ -18,6 +18,7 @@ const DEFAULT_STATE = {
   permissions: { location: 'granted', backgroundLocation: 'denied', notifications: 'granted' },
   /** What the user answers to a permission prompt. */
   permissionAnswer: 'granted',
+  hasExactAlarms: true,
   hasMap: true,
   hasExternalApps: true,
   initialUrl: null,

@@ -77,7 +77,9 @@ function createNotifications(device) {
     async schedule(notification) {
       await cancelNotification(notification.id);
       device.appendItem('scheduledNotifications', notification);
+      return { isExact: device.state.hasExactAlarms };
     },
+    openAlarmSettings: async () => device.appendItem('openedUrls', 'alarm-settings:'),
     cancel: cancelNotification,
     getInitialUrl: async () => device.state.initialNotificationUrl,
     onPress: device.notificationPresses.subscribe,

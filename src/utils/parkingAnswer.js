@@ -2,6 +2,7 @@ import { MINUTE_MS } from '../config/constants';
 import { getDistanceMeters } from './geometry';
 
 const SAME_POSITION_METERS = 20;
+const SAME_PARKING_SPACE_METERS = 50;
 const MAX_ANSWER_AGE_MS = 24 * 60 * MINUTE_MS;
 const REMINDER_LEAD_MS = 15 * MINUTE_MS;
 const MIN_REMINDER_DELAY_MS = MINUTE_MS;
@@ -36,4 +37,11 @@ export function planReminder(answer, nowMs) {
   return remindAtMs - nowMs < MIN_REMINDER_DELAY_MS
     ? null
     : { ...deadline, remindAtMs, position: answer.position };
+}
+
+/** True if `reminder`, which may be null, was set at the position of `answer`. */
+export function isReminderFor(reminder, answer) {
+  return (
+    reminder !== null && getDistanceMeters(reminder.position, answer.position) <= SAME_PARKING_SPACE_METERS
+  );
 }

@@ -22,6 +22,7 @@ export const nativeModules = {
     'createTriggerNotification',
     'displayNotification',
     'getInitialNotification',
+    'getNotificationSettings',
   ]),
   RNCDatePicker: createNativeModule(['open', 'dismiss']),
   RNCGeolocation: createNativeModule(['setConfiguration', 'startObserving', 'stopObserving']),

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFeeAnswer } from '../../support/parkingFixtures';
-import { pressControl, renderApp, restartApp } from '../../support/renderApp';
+import { changeDevice, pressControl, renderApp, restartApp } from '../../support/renderApp';
 
 function renderCheck(answer, device) {
   return renderApp({ path: 'parking', responses: { 'GET /parking': answer }, device });
@@ -50,6 +50,29 @@ describe('Can I park here?', () => {
     await pressControl('Cancel reminder');
 
     expect(device.state.scheduledNotifications).toEqual([]);
+  });
+
+  it('warns of an inexact reminder until exact alarms are allowed', async () => {
+    const { device } = await renderCheck(createFeeAnswer(), { hasExactAlarms: false });
+    await pressControl(/^Remind me/);
+    await screen.findByText(/may come too late/);
+
+    await changeDevice(device, { isAppActive: false, hasExactAlarms: true });
+    await changeDevice(device, { isAppActive: true });
+
+    await waitFor(() => expect(screen.queryByText(/may come too late/)).toBeNull());
+  });
+
+  it('replaces the reminder after the car has moved', async () => {
+    const { device } = await renderCheck(createFeeAnswer());
+    await pressControl(/^Remind me/);
+    await changeDevice(device, { isAppActive: false, position: { lat: 48.21, lng: 16.41 } });
+    await changeDevice(device, { isAppActive: true });
+
+    await pressControl(/^Replace reminder/);
+    await pressControl('Walk to my car');
+
+    expect(device.state.openedUrls).toEqual([expect.stringContaining('48.21,16.41')]);
   });
 
   it('explains that the reminder needs notifications', async () => {

@@ -43,7 +43,7 @@ export default function ParkingCheckScreen({ navigation, route }) {
     showSnackbar(t('parking.reminder.cancelled'));
   }
 
-  const footer = proposal && !reminder && (
+  const footer = proposal && (
     <>
       {isPermissionMissing && (
         <NoticeBanner
@@ -54,7 +54,9 @@ export default function ParkingCheckScreen({ navigation, route }) {
       )}
       <ActionButton
         icon="bell-outline"
-        label={t('parking.reminder.schedule', { time: formatWeekTime(proposal.remindAtMs) })}
+        label={t(reminder ? 'parking.reminder.replace' : 'parking.reminder.schedule', {
+          time: formatWeekTime(proposal.remindAtMs),
+        })}
         onPress={scheduleReminder}
       />
     </>
