@@ -23,8 +23,10 @@ it('reports the viewport after a gesture', async () => {
     southWest: { latitude: 48.1, longitude: 16.3 },
     northEast: { latitude: 48.3, longitude: 16.5 },
   });
+  const nativeMap = renderMap({ onViewportChange });
+  fireEvent(nativeMap, 'mapReady');
 
-  fireEvent(renderMap({ onViewportChange }), 'regionChangeComplete', {}, { isGesture: true });
+  fireEvent(nativeMap, 'regionChangeComplete', {}, { isGesture: true });
 
   await waitFor(() =>
     expect(onViewportChange).toHaveBeenCalledWith({

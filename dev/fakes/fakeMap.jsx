@@ -44,7 +44,7 @@ function MapMarker({ accessibilityLabel, onPress, children }) {
 }
 
 const MapPolyline = ({ onPress }) => <Pressable testID="map-polyline" onPress={onPress} />;
-const MapPolygon = ({ onPress }) => <Pressable testID="map-polygon" onPress={onPress} />;
+const MapPolygon = () => <View testID="map-polygon" />;
 const MapCircle = () => <View testID="map-circle" />;
 
 export const FAKE_MAP_COMPONENTS = { MapView, MapMarker, MapPolyline, MapPolygon, MapCircle };

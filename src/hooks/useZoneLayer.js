@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { parkingApi } from '../services/parkingApi';
-import { getZoneBounds, listIntersecting, selectDrawnZones } from '../utils/zones';
+import { listIntersecting, selectDrawnZones } from '../utils/zones';
 import useCachedQuery from './useCachedQuery';
 import useMapLayer from './useMapLayer';
 
@@ -13,16 +13,13 @@ const MIN_SHAPE_ZOOM = 10;
 export default function useZoneLayer() {
   const { bbox, viewport } = useMapLayer();
   const zoom = Math.round(viewport.zoom);
+  const showsCities = zoom < MIN_SHAPE_ZOOM;
   const detail = zoom >= STREET_DETAIL_ZOOM ? 'full' : 'overview';
   const query = useCachedQuery(parkingApi.endpoints.listZones, { bbox, detail }, { cacheKey: 'layer:zones' });
   const cityQuery = useCachedQuery(parkingApi.endpoints.listZoneCities);
 
-  const loadedZones = useMemo(
-    () => query.data?.items.map(zone => ({ ...zone, bounds: getZoneBounds(zone) })) ?? [],
-    [query.data],
-  );
-  const zones = useMemo(() => listIntersecting(loadedZones, viewport), [loadedZones, viewport]);
-  const drawnZones = useMemo(() => selectDrawnZones(zones), [zones]);
+  const zones = useMemo(() => listIntersecting(query.data?.items ?? [], viewport), [query.data, viewport]);
+  const drawnZones = useMemo(() => (showsCities ? [] : selectDrawnZones(zones)), [showsCities, zones]);
   const cities = useMemo(
     () => cityQuery.data?.items.map(city => ({ ...city, id: city.name })) ?? [],
     [cityQuery.data],
@@ -33,7 +30,7 @@ export default function useZoneLayer() {
     zones,
     drawnZones,
     cities,
-    showsCities: zoom < MIN_SHAPE_ZOOM,
+    showsCities,
     isComplete: detail === 'full' && drawnZones.length === zones.length,
   };
 }

@@ -37,7 +37,7 @@ export function getZoneBounds({ polygon }) {
   return getBoundsOfPositions(points.map(([lng, lat]) => ({ lat, lng })));
 }
 
-export function doBoundsIntersect(first, second) {
+function doBoundsIntersect(first, second) {
   return (
     first.west <= second.east &&
     first.east >= second.west &&
@@ -65,7 +65,10 @@ export function listIntersecting(items, { bounds, center }) {
     .map(({ item }) => item);
 }
 
-/** The zones to draw, within MAX_ZONE_SHAPE_COUNT: large ones take priority, then the order of `zones`. Largest first. */
+/**
+ * The zones to draw, within MAX_ZONE_SHAPE_COUNT: large ones take priority, then the order of `zones`. The result is
+ * ordered by ID, because the map removes and adds an overlay again whenever its index among the others changes.
+ */
 export function selectDrawnZones(zones) {
   const drawnZones = [];
   let shapeCount = 0;
@@ -76,7 +79,7 @@ export function selectDrawnZones(zones) {
       shapeCount += partCount;
     }
   }
-  return drawnZones.sort((first, second) => second.areaSquareMeters - first.areaSquareMeters);
+  return drawnZones.sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
 /** The zoom at which the whole zone fits the map of a detail screen. */

@@ -26,8 +26,9 @@ describe('zone layer', () => {
 
   it('shows maximum stay, paid hours and residents-only for a tapped zone', async () => {
     await renderApp({ path: 'map/zones', responses: ZONE_RESPONSES });
+    await screen.findByTestId('map-polygon');
 
-    fireEvent.press(await screen.findByTestId('map-polygon'));
+    fireEvent(screen.getByTestId('map'), 'mapPress', { lat: 48.195, lng: 16.405 });
 
     expect(await screen.findByText('2 h')).toBeOnTheScreen();
     expect(screen.getByText('Mon–Fri 09:00–22:00, except holidays')).toBeOnTheScreen();

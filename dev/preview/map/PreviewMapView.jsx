@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { API_BASE_URL } from '../apiBaseUrl';
 import { createBasemapStyle } from './basemapStyle';
 import { PreviewMapContext } from './mapContext';
+import { createShapeOverlay } from './shapeOverlay';
 
 setWorkerUrl(workerUrl);
 
@@ -43,10 +44,7 @@ export default function PreviewMapView({
   });
   const reportLoad = useEffectEvent(() => handlers.onLoad?.());
   const reportPress = useEffectEvent((map, { point, lngLat }) => {
-    const shapeLayer = map
-      .queryRenderedFeatures(point)
-      .find(({ layer }) => map.shapePressHandlers.has(layer.source))?.layer;
-    const handlePress = map.shapePressHandlers.get(shapeLayer?.source) ?? handlers.onPress;
+    const handlePress = map.shapeOverlay?.findPressHandler(point) ?? handlers.onPress;
     handlePress?.({ lat: lngLat.lat, lng: lngLat.lng });
   });
 
@@ -63,9 +61,9 @@ export default function PreviewMapView({
       dragRotate: false,
       fadeDuration: 0,
     });
-    map.shapePressHandlers = new Map();
     mapRef.current = map;
     map.on('style.load', () => {
+      map.shapeOverlay = createShapeOverlay(map);
       setLoadedMap(map);
       reportViewport(map, false);
     });
@@ -80,7 +78,6 @@ export default function PreviewMapView({
     map.on('idle', () => container.setAttribute('data-idle', ''));
     return () => {
       setLoadedMap(null);
-      map.isRemoved = true;
       map.remove();
     };
   }, [isDark, isInteractive]);

@@ -1,16 +1,12 @@
-import { memo } from 'react';
 import { useTheme } from 'react-native-paper';
 import usePlatform from '../../hooks/usePlatform';
-import { getZoneKind, isLargeZone, isLineGeometry, listGeometryParts } from '../../utils/zones';
+import { getZoneKind, isLineGeometry, listGeometryParts } from '../../utils/zones';
 import { FILL_ALPHA, PARKING_LOOKS } from './parkingLooks';
 
-function ZoneShape({ zone, isSelected, onSelect }) {
+export default function ZoneShape({ zone, isSelected }) {
   const { colors } = useTheme();
   const { MapPolygon, MapPolyline } = usePlatform().map;
   const color = colors[PARKING_LOOKS[getZoneKind(zone)].mapColor];
-  const handlePress = onSelect && (() => onSelect(zone.id));
-  // Streets and bays lie above their district, so that they receive the taps.
-  const zIndex = isLargeZone(zone) ? 0 : 1;
   const fillAlpha = isSelected || zone.residentsOnly ? FILL_ALPHA.strong : FILL_ALPHA.normal;
 
   return listGeometryParts(zone.polygon).map((coordinates, index) =>
@@ -20,27 +16,10 @@ function ZoneShape({ zone, isSelected, onSelect }) {
         coordinates={coordinates}
         color={color}
         width={isSelected ? 9 : 5}
-        zIndex={zIndex}
-        onPress={handlePress}
+        zIndex={1}
       />
     ) : (
-      <MapPolygon
-        key={index}
-        rings={coordinates}
-        fillColor={color + fillAlpha}
-        strokeColor={color}
-        zIndex={zIndex}
-        onPress={handlePress}
-      />
+      <MapPolygon key={index} rings={coordinates} fillColor={color + fillAlpha} strokeColor={color} />
     ),
   );
 }
-
-// Each pan loads the same zones as new objects. Comparing by value keeps their overlays on the map.
-function arePropsEqual(previous, next) {
-  const isSameZone =
-    previous.zone === next.zone || JSON.stringify(previous.zone) === JSON.stringify(next.zone);
-  return isSameZone && previous.isSelected === next.isSelected && previous.onSelect === next.onSelect;
-}
-
-export default memo(ZoneShape, arePropsEqual);

@@ -20,8 +20,11 @@ export function GoogleMapPolyline({ coordinates, color, width, isDashed, zIndex,
   );
 }
 
-/** `rings` are the coordinates of a GeoJSON Polygon: the outline, then the holes. Android ignores a polygon's `zIndex`. */
-export function GoogleMapPolygon({ rings, fillColor, strokeColor, zIndex, onPress }) {
+/**
+ * `rings` are the coordinates of a GeoJSON Polygon: the outline, then the holes.
+ * A press goes to the map: Android ignores a polygon's `zIndex`, so it cannot tell which of two polygons was meant.
+ */
+export function GoogleMapPolygon({ rings, fillColor, strokeColor }) {
   const { outline, holes } = useMemo(
     () => ({ outline: toLatLngList(rings[0]), holes: rings.slice(1).map(toLatLngList) }),
     [rings],
@@ -33,9 +36,6 @@ export function GoogleMapPolygon({ rings, fillColor, strokeColor, zIndex, onPres
       fillColor={fillColor}
       strokeColor={strokeColor}
       strokeWidth={1.5}
-      zIndex={zIndex}
-      tappable={Boolean(onPress)}
-      onPress={() => onPress?.()}
     />
   );
 }

@@ -5,8 +5,8 @@ import { toLatLng, toPosition } from './coordinates';
 
 const FIT_MARGIN = { top: 40, right: 40, bottom: 40, left: 40 };
 const CAMERA_ANIMATION = { duration: 350 };
-// Android also reports a press on a marker or a shape as a press on the map.
-const OVERLAY_PRESS_ACTIONS = ['marker-press', 'polygon-press', 'polyline-press'];
+// A press on a marker or a line also bubbles up to the map.
+const OVERLAY_PRESS_ACTIONS = ['marker-press', 'polyline-press'];
 
 export default function GoogleMapView({
   ref,
@@ -47,7 +47,8 @@ export default function GoogleMapView({
   }, []);
 
   async function reportViewport(isGesture) {
-    if (!onViewportChange || !nativeMap.current) {
+    // iOS can report a region before the map is ready, when the library does not know its view yet.
+    if (!onViewportChange || !isReady.current) {
       return;
     }
     const [{ southWest, northEast }, camera] = await Promise.all([
