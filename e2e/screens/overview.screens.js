@@ -44,3 +44,23 @@ captureFlow('overview offline at the first start', async ({ page, t, open, captu
   await page.getByText(t('common.errorTitles.offline')).waitFor();
   await capture('overview-offline');
 });
+
+captureFlow('what lies on a car route', async ({ page, t, open, capture }) => {
+  await open({ path: 'routes', storedState: { settings: { homeLocation: HOME } } });
+  await page.getByText(t('routes.planner.goHome')).click();
+  await page
+    .getByText(/^Garage| · Garage/)
+    .first()
+    .waitFor();
+  await capture('overview-route-options');
+
+  await page.getByRole('button', { name: 'A2' }).first().click();
+  await page.getByText(t('overview.carRoute.trafficTitle')).evaluate(title => title.scrollIntoView());
+  await capture('overview-route-traffic');
+
+  await page
+    .getByRole('button', { name: /Garage|Parkhaus/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await capture('overview-route-parking');
+});

@@ -17,7 +17,7 @@ export const MODE_ICONS = {
 const REASONS_BY_PRIORITY = ['no_route', 'too_close', 'too_far', 'outside_area', 'no_data'];
 const DATA_GAP_REASONS = ['no_route', 'outside_area', 'no_data'];
 
-const formatPosition = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
+export const formatPosition = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
 
 export function getPlanParams({ from, to, modes, departAt }) {
   return { from: formatPosition(from), to: formatPosition(to), modes: modes.join(), departAt };

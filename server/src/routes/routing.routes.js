@@ -1,4 +1,3 @@
-import { InvalidFieldError } from '../errors.js';
 import { listSavedRoutes } from '../repositories/savedRoute.repository.js';
 import { planRoutes } from '../services/routePlan.service.js';
 import {
@@ -7,31 +6,14 @@ import {
   renameSavedRoute,
   saveRoute,
 } from '../services/savedRoute.service.js';
-import { parseInstant } from '../utils/instant.js';
+import { parseTripQuery } from '../utils/tripQuery.js';
 
 const ALL_MODES = ['car', 'transit', 'bike', 'walk', 'combined'];
 
-function parsePosition(parameterName, [lat, lng]) {
-  if (Math.abs(lat) > 90) {
-    throw new InvalidFieldError(
-      parameterName,
-      'invalid',
-      `${parameterName} must be lat,lng; received lat ${lat}`,
-    );
-  }
-  return { lat, lng };
-}
-
 export function registerRoutingRoutes(app, context) {
   app.get('/routes', async (request, response) => {
-    const { from, to, modes = ALL_MODES, departAt } = request.query;
-    const plan = await planRoutes(context, {
-      from: parsePosition('from', from),
-      to: parsePosition('to', to),
-      modes,
-      departAt: departAt ? parseInstant('departAt', departAt) : context.clock.now(),
-    });
-    response.json(plan);
+    const { modes = ALL_MODES } = request.query;
+    response.json(await planRoutes(context, { ...parseTripQuery(request.query, context.clock), modes }));
   });
 
   app.get('/me/routes', (request, response) => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import useFormatters from '../../hooks/useFormatters';
 import useNow from '../../hooks/useNow';
@@ -13,6 +13,8 @@ import HeaderTag from './HeaderTag';
 import KeyCardFrame from './KeyCardFrame';
 
 const CENTS_PER_EURO = 100;
+// On a narrower screen the chart would wrap below the price and push the help button down.
+const MIN_CHART_SCREEN_WIDTH = 360;
 
 /** The saving against the average. In a stored response, the price may have aged or the station closed since. */
 function StationTag({ station }) {
@@ -35,12 +37,14 @@ export default function CheapestFuelCard({ station, distanceText }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id: stationId, name, price, priceHistory } = station;
+  const { width, fontScale } = useWindowDimensions();
+  const hasChart = priceHistory.length > 0 && width / fontScale >= MIN_CHART_SCREEN_WIDTH;
   const aside = (
     <View style={styles.aside}>
       <View>
         <StationTag station={station} />
       </View>
-      {priceHistory.length > 0 && (
+      {hasChart && (
         <PriceChart
           history={priceHistory}
           height={38}

@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSelector } from 'react-redux';
 import { RADIUS, SPACING } from '../../config/theme';
+import useIsElectricDriver from '../../hooks/useIsElectricDriver';
 import useNow from '../../hooks/useNow';
 import useOpenMap from '../../hooks/useOpenMap';
-import useOwnVehicles from '../../hooks/useOwnVehicles';
 import { selectSettings } from '../../store/slices/settingsSlice';
 import { getPricedFuelType, isPriceExpired } from '../../utils/fuelPrice';
-import { isElectricDriver } from '../../utils/overview';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import CheapestFuelCard from './CheapestFuelCard';
@@ -22,7 +21,7 @@ export default function KeyCard({ overview }) {
   const openMap = useOpenMap();
   const nowMs = useNow();
   const { preferredFuel } = useSelector(selectSettings);
-  const isElectric = isElectricDriver({ preferredFuel, vehicles: useOwnVehicles().data?.items ?? [] });
+  const isElectric = useIsElectricDriver();
   const { data, error } = overview.query;
   const fieldName = isElectric ? 'charger' : 'fuelStation';
   const title = t(

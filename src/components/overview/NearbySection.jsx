@@ -9,7 +9,7 @@ import SectionTitle from '../common/SectionTitle';
 import SkeletonRows from '../common/SkeletonRows';
 import { NearbyEventRow, NearbyGarageRow, NearbyPartnerRow } from './NearbyRows';
 
-function NearbyCard({ overview }) {
+function NearbyCard({ overview, partnerCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { query, formatDistanceTo } = overview;
@@ -42,7 +42,7 @@ function NearbyCard({ overview }) {
       {renderFailure('trafficEvents')}
       {garage && <NearbyGarageRow garage={garage} distanceText={formatDistanceTo(garage)} />}
       {renderFailure('garage')}
-      {partners.map(branch => (
+      {partners.slice(0, partnerCount).map(branch => (
         <NearbyPartnerRow key={branch.id} branch={branch} distanceText={formatDistanceTo(branch)} />
       ))}
       {renderFailure('partners')}
@@ -51,7 +51,7 @@ function NearbyCard({ overview }) {
 }
 
 /** `overview` is a result of `useOverview`. Only the current position is called "nearby". */
-export default function NearbySection({ overview }) {
+export default function NearbySection({ overview, partnerCount }) {
   const { t } = useTranslation();
   const { query, origin, localityName } = overview;
   const isCurrentPosition = !origin || origin.source === 'current';
@@ -61,7 +61,7 @@ export default function NearbySection({ overview }) {
   return (
     <>
       <SectionTitle>{isCurrentPosition ? t('overview.nearby') : areaTitle}</SectionTitle>
-      {query.data && <NearbyCard overview={overview} />}
+      {query.data && <NearbyCard overview={overview} partnerCount={partnerCount} />}
       {!query.data && query.error && <RequestError error={query.error} onRetry={query.refetch} />}
       {!query.data && !query.error && <SkeletonRows />}
     </>

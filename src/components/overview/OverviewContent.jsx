@@ -17,6 +17,8 @@ export default function OverviewContent({ location }) {
   const { favourites, query: favouritesQuery } = useFavouriteSummaries();
   const isFirstFixPending = !overview.origin && (location.permission === 'unknown' || location.isLocating);
   const hasNearbyCards = Boolean(overview.origin) || isFirstFixPending;
+  // A second partner would push the favourites off the first screen.
+  const partnerCount = favourites.length > 0 ? 1 : 2;
 
   function refreshAll() {
     location.locate();
@@ -37,7 +39,7 @@ export default function OverviewContent({ location }) {
     <TabLayout header={header} onRefresh={refreshAll}>
       <OfflineBanner query={{ ...bannerQuery, refetch: refreshAll }} />
       <LocationNotice location={location} isCompact={hasNearbyCards} />
-      {hasNearbyCards && <NearbySection overview={overview} />}
+      {hasNearbyCards && <NearbySection overview={overview} partnerCount={partnerCount} />}
       <FavouritesSection favourites={favourites} />
       <AreaShortcuts />
     </TabLayout>

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import useCarRouteInfo from '../../hooks/useCarRouteInfo';
 import useFormatters from '../../hooks/useFormatters';
 import { listRides } from '../../utils/routeOption';
 import { joinDetails } from '../../utils/text';
 import StatusTag from '../common/StatusTag';
 import SurfaceCard from '../common/SurfaceCard';
 import ThemedText from '../common/ThemedText';
+import DestinationParkingLine from './DestinationParkingLine';
 import LegChain from './LegChain';
 import OptionHeadline from './OptionHeadline';
 
@@ -13,13 +15,21 @@ export default function RouteOptionCard({ option, isFastest, onPress }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const rides = listRides(option);
+  const { data: carRouteInfo } = useCarRouteInfo(option);
+  const eventCount = carRouteInfo?.trafficEvents.length ?? 0;
 
   return (
     <SurfaceCard onPress={onPress} style={styles.card}>
       <OptionHeadline option={option}>
-        {isFastest && <StatusTag tone="success" label={t('routes.option.fastest')} />}
+        <View style={styles.tags}>
+          {isFastest && <StatusTag tone="success" label={t('routes.option.fastest')} />}
+          {eventCount > 0 && (
+            <StatusTag tone="error" label={t('overview.carRoute.eventCount', { count: eventCount })} />
+          )}
+        </View>
       </OptionHeadline>
       <LegChain legs={option.legs} />
+      {carRouteInfo && <DestinationParkingLine parking={carRouteInfo.parking} />}
       {rides.length > 0 && (
         <ThemedText variant="secondary" color="onSurfaceVariant">
           {joinDetails(
@@ -37,4 +47,5 @@ export default function RouteOptionCard({ option, isFastest, onPress }) {
 
 const styles = StyleSheet.create({
   card: { gap: 6 },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, gap: 6 },
 });

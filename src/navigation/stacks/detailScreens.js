@@ -4,7 +4,6 @@ import { BREAKDOWN_SCREENS } from './breakdownScreens';
 import { CHARGING_SCREENS } from './chargingScreens';
 import { FUEL_SCREENS } from './fuelScreens';
 import { HELP_SCREENS } from './helpScreens';
-import { OVERVIEW_SCREENS } from './overviewScreens';
 import { PARKING_SCREENS } from './parkingScreens';
 import { PARTNER_SCREENS } from './partnerScreens';
 import { ROUTE_SCREENS } from './routeScreens';
@@ -21,7 +20,6 @@ export const DETAIL_SCREENS = [
   ...CHARGING_SCREENS,
   ...FUEL_SCREENS,
   ...HELP_SCREENS,
-  ...OVERVIEW_SCREENS,
   ...PARKING_SCREENS,
   ...PARTNER_SCREENS,
   ...ROUTE_SCREENS,

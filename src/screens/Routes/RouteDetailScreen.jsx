@@ -4,6 +4,7 @@ import ButtonRow from '../../components/common/ButtonRow';
 import ThemedText from '../../components/common/ThemedText';
 import DetailLayout from '../../components/layout/DetailLayout';
 import NavigateButton from '../../components/map/NavigateButton';
+import CarRouteSections from '../../components/routes/CarRouteSections';
 import JourneyTimeline from '../../components/routes/JourneyTimeline';
 import OptionHeadline from '../../components/routes/OptionHeadline';
 import RouteMap from '../../components/routes/RouteMap';
@@ -44,6 +45,7 @@ export default function RouteDetailScreen({ route }) {
       <ScrollView contentContainerStyle={styles.content}>
         <OptionHeadline option={option} />
         <JourneyTimeline option={option} from={from} to={to} />
+        {option.mode === 'car' && <CarRouteSections option={option} />}
         {listRides(option).length > 0 && (
           <ThemedText variant="secondary" color="onSurfaceVariant" isCentered>
             {t('routes.option.timetableNote')}

@@ -1,0 +1,47 @@
+import { screen } from '@testing-library/react-native';
+import { createFeeAnswer } from '../../support/parkingFixtures';
+import { pressControl, renderApp } from '../../support/renderApp';
+import { OVERVIEW, STATION } from '../Overview/overviewFixtures';
+import { CAR_OPTION, PALACE, ROUTE_RESPONSES } from './routeFixtures';
+
+const CAR_ROUTE_INFO = {
+  trafficEvents: OVERVIEW.trafficEvents,
+  fuelStations: [{ ...STATION, alongMeters: 3200 }],
+  parking: { ...createFeeAnswer(), nearestGarage: { ...OVERVIEW.garage, distanceMeters: 200 } },
+};
+
+async function planRouteHome() {
+  const environment = await renderApp({
+    path: 'routes',
+    responses: { ...ROUTE_RESPONSES, 'GET /car-route-info': CAR_ROUTE_INFO },
+    storedState: { settings: { homeLocation: PALACE, preferredFuel: 'super95' } },
+  });
+  await pressControl(/Go home/);
+  await screen.findByText('1 report');
+  return environment;
+}
+
+it('names parking at the destination on the car option', async () => {
+  await planRouteHome();
+
+  expect(screen.getByText('Paid parking at the destination · Garage within 200 m')).toBeOnTheScreen();
+});
+
+it('asks once, for the departure of the car option and the preferred fuel', async () => {
+  const { api } = await planRouteHome();
+
+  expect(api.getRequests('GET /car-route-info').map(request => request.query)).toEqual([
+    { from: '48.19872,16.40011', to: '48.18580,16.31280', departAt: CAR_OPTION.departAt, fuel: 'super95' },
+  ]);
+});
+
+it('shows traffic, fuel and parking in the detail of a car route', async () => {
+  await planRouteHome();
+
+  await pressControl(/via Gürtel/);
+
+  expect(await screen.findByRole('button', { name: /A23.*after 2.4\skm/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Donau Tank.*after 3.2\skm/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Paid parking.*max. 2\sh · 1,70 €/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Garage Stadtpark.*200\sm/ })).toBeOnTheScreen();
+});
