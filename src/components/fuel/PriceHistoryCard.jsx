@@ -10,7 +10,24 @@ import PriceChart from './PriceChart';
 
 export default function PriceHistoryCard({ fuelType, history }) {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
+  const { formatDateTime, formatNumber } = useFormatters();
+  const title = (
+    <ThemedText role="heading" variant="rowTitle">
+      {t('fuel.chart.title', { fuel: t(`common.fuelTypes.${fuelType}`) })}
+    </ThemedText>
+  );
+
+  if (history.length === 1) {
+    return (
+      <SurfaceCard>
+        {title}
+        <ThemedText variant="secondary" color="onSurfaceVariant">
+          {t('fuel.chart.unchanged', { time: formatDateTime(history[0].reportedAt) })}
+        </ThemedText>
+      </SurfaceCard>
+    );
+  }
+
   const { minimumEur, maximumEur } = getPriceRange(history);
   const range = {
     minimum: formatNumber(minimumEur, 3),
@@ -20,11 +37,9 @@ export default function PriceHistoryCard({ fuelType, history }) {
   return (
     <SurfaceCard style={styles.card}>
       <View style={styles.line}>
-        <ThemedText role="heading" variant="rowTitle">
-          {t('fuel.chart.title', { fuel: t(`common.fuelTypes.${fuelType}`) })}
-        </ThemedText>
+        {title}
         <ThemedText variant="secondary" color="onSurfaceVariant">
-          {minimumEur === maximumEur ? t('fuel.chart.unchanged') : t('fuel.chart.range', range)}
+          {t('fuel.chart.range', range)}
         </ThemedText>
       </View>
       <PriceChart history={history} />
