@@ -6,10 +6,6 @@ import { getFuelSnapshot } from './fuelSnapshot.service.js';
 
 const HISTORY_DURATION_MS = 7 * 24 * 60 * 60 * 1000;
 
-export function isInBounds({ lat, lng }, { west, south, east, north }) {
-  return lat >= south && lat <= north && lng >= west && lng <= east;
-}
-
 function formatStation({ id, name, brand, lat, lng, openingHours, pricesByFuel }, fuelTypes) {
   const prices = fuelTypes.map(fuelType => pricesByFuel[fuelType]).filter(Boolean);
   return { id, name, brand, lat, lng, openingHours, prices };
@@ -35,7 +31,7 @@ export function getStation(context, stationId) {
 export function listStationsInBounds(context, { bounds, fuelType }) {
   const fuelTypes = fuelType ? [fuelType] : FUEL_TYPES;
   return getFuelSnapshot(context)
-    .stations.filter(station => isInBounds(station, bounds))
+    .listStationsIn(bounds)
     .map(station => formatStation(station, fuelTypes));
 }
 

@@ -1,10 +1,13 @@
 import { projectOntoSection, splitIntoSections } from '../utils/routeCorridor.js';
-import { isInBounds } from './fuel.service.js';
 import { compareByPriceThenDistance, formatCandidate, isPriceFresh } from './fuelRanking.service.js';
 import { getFuelSnapshot } from './fuelSnapshot.service.js';
 
 const CORRIDOR_WIDTH_METERS = 1000;
 const RESULT_LENGTH = 3;
+
+function isInBounds({ lat, lng }, { west, south, east, north }) {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
 
 /** The `{ offsetMeters, alongMeters }` of the route's nearest point, or undefined outside the corridor. */
 function projectOntoRoute(sections, station) {

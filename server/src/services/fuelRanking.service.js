@@ -2,7 +2,7 @@ import CheapRuler from 'cheap-ruler';
 import { convertEurToMillis, convertMillisToEur } from '../utils/fuel.js';
 import { getBoundsAround } from '../utils/geometry.js';
 import { getOpeningState } from '../utils/openingHours.js';
-import { isInBounds, listPriceHistory } from './fuel.service.js';
+import { listPriceHistory } from './fuel.service.js';
 import { getFuelSnapshot } from './fuelSnapshot.service.js';
 
 const RANKING_RADIUS_METERS = 10_000;
@@ -35,7 +35,8 @@ export function listCandidatesNear(context, { lat, lng, fuelType, radiusMeters =
   const bounds = getBoundsAround({ lat, lng }, radiusMeters);
   const ruler = new CheapRuler(lat, 'meters');
   return getFuelSnapshot(context)
-    .pricedStationsByFuel[fuelType].filter(station => isInBounds(station, bounds))
+    .listStationsIn(bounds)
+    .filter(station => station.pricesByFuel[fuelType])
     .map(station => ({
       station,
       price: station.pricesByFuel[fuelType],

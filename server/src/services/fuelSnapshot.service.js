@@ -1,6 +1,7 @@
 import { findNextPublicationTime, listPricesSince } from '../repositories/fuelPrice.repository.js';
 import { getFuelDataVersion, listActiveStations } from '../repositories/fuelStation.repository.js';
 import { convertMillisToEur, FUEL_TYPES } from '../utils/fuel.js';
+import { createPointIndex } from '../utils/pointIndex.js';
 
 const PRICE_EXPIRY_MS = 7 * 24 * 60 * 60 * 1000;
 
@@ -10,7 +11,6 @@ function buildSnapshot(database, instant, version) {
   const now = instant.toISOString();
   const since = new Date(instant.getTime() - PRICE_EXPIRY_MS).toISOString();
   const priceRows = listPricesSince(database, { since, now });
-  // Unlike a spread, Object.assign leaves all rows with one V8 hidden class, which the ranking's scan depends on.
   const stations = listActiveStations(database).map(station => Object.assign(station, { pricesByFuel: {} }));
   const stationsById = new Map(stations.map(station => [station.id, station]));
 
@@ -30,7 +30,7 @@ function buildSnapshot(database, instant, version) {
       );
   const nextPublicationAt = findNextPublicationTime(database, now);
   return {
-    stations,
+    listStationsIn: createPointIndex(stations),
     stationsById,
     pricedStationsByFuel: Object.fromEntries(
       FUEL_TYPES.map(fuelType => [fuelType, listPricedStations(fuelType)]),
