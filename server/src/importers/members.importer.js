@@ -21,9 +21,9 @@ import { extractMember, extractProduct, MEMBER_FORMAT } from './memberFormat.js'
 import { streamRecords, writeInBatches } from './records/index.js';
 
 const STAGING_BATCH_ROW_COUNT = 5000;
-const WRITE_BATCH_MEMBER_COUNT = 1000;
+const WRITE_BATCH_MEMBER_COUNT = 250;
 // SQLite retries a blocked write at growing intervals of up to 100 ms, so the lock must be free for much of the time.
-const WRITE_PAUSE_MS = 25;
+const WRITE_PAUSE_MS = 10;
 const MAX_LISTED_DUPLICATE_COUNT = 1000;
 const REPEATED_FIELD_NAMES = ['email', 'displayName', 'status', 'validUntil', 'hasTravelCover'];
 
