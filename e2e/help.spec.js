@@ -16,7 +16,7 @@ test("an agent's message reaches the thread of a new case", async ({ page }) => 
   for (const name of ['Italy', 'Breakdown', 'No', 'Yes', 'Request help']) {
     await page.getByRole('button', { name, exact: true }).click();
   }
-  await expect(page.getByText(/We have your request/)).toBeVisible();
+  await expect(getVisibleText(page, /We have your request/)).toBeVisible();
   const { items } = await callApi('GET /abroad', { account });
 
   await callApi(`POST /staff/abroad/${items[0].id}/messages`, {
@@ -32,7 +32,7 @@ test('a first start in airplane mode reaches numbers, dictionary, safety steps a
 }) => {
   const expectedTextByEntry = {
     'Phone numbers': 'Mountain rescue',
-    Dictionary: 'La mia auto è in panne.',
+    Dictionary: 'Mein Auto hat eine Panne.',
     'Safety first': '1. Switch on the hazard lights',
     'My position': '48.19872 N',
   };

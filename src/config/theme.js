@@ -5,6 +5,7 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, page: 16 };
 export const RADIUS = { tag: 8, tile: 14, button: 16, card: 20, sheet: 28, header: 30, pill: 999 };
 export const BUTTON_HEIGHT = 52;
 export const TOUCH_TARGET_SIZE = 48;
+export const LARGE_FONT_SCALE = 1.3;
 
 export const TEXT_STYLES = {
   keyFigure: { fontSize: 44, lineHeight: 52, fontWeight: '700' },

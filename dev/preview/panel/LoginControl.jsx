@@ -42,7 +42,9 @@ export default function LoginControl({ preview }) {
           <a href={import.meta.env.VITE_CONSOLE_URL} target="_blank" rel="noreferrer">
             Operator console
           </a>
-          : {staffAccount.email}, {staffAccount.password}
+          : {staffAccount.email}
+          <br />
+          Password: {staffAccount.password}
         </p>
       )}
     </section>

@@ -18,7 +18,7 @@ body {
   top: 24px;
   flex: none;
   width: 390px;
-  height: 844px;
+  height: min(844px, 100dvh - 64px);
   overflow: hidden;
   border: 8px solid #0a1128;
   border-radius: 52px;

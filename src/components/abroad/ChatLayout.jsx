@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../../config/theme';
 import DetailLayout from '../layout/DetailLayout';
 
@@ -11,7 +11,14 @@ export default function ChatLayout({ pinnedContent, children, ...layoutProps }) 
   const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <DetailLayout title={t('abroad.title')} isScrollable={false} {...layoutProps}>
-      <View style={styles.pinned}>{pinnedContent}</View>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        style={styles.pinnedArea}
+        contentContainerStyle={styles.pinned}
+      >
+        {pinnedContent}
+      </ScrollView>
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
@@ -27,6 +34,8 @@ export default function ChatLayout({ pinnedContent, children, ...layoutProps }) 
 }
 
 const styles = StyleSheet.create({
+  // With the keyboard open or large text, the pinned content would leave the conversation no room.
+  pinnedArea: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   pinned: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.sm, gap: SPACING.sm },
   conversation: { paddingHorizontal: SPACING.page, paddingBottom: SPACING.lg, gap: SPACING.sm },
 });

@@ -1,9 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LARGE_FONT_SCALE, SPACING } from '../../config/theme';
 import IconTile from './IconTile';
 import PressableArea from './PressableArea';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
+
+const MIN_TEXT_WIDTH = 110;
 
 /**
  * A row with an `icon` tile (or any `leading` element), `title` and `subtitle`. `trailing` is part of the row and
@@ -20,14 +22,17 @@ export default function ListRow({
   children,
   ...pressableProps
 }) {
+  const { fontScale } = useWindowDimensions();
   const Container = pressableProps.onPress ? PressableArea : View;
-  const hasChevron = pressableProps.onPress && trailing === undefined && !action;
+  // Large text needs the width of the chevron for long German words.
+  const hasChevron =
+    pressableProps.onPress && trailing === undefined && !action && fontScale <= LARGE_FONT_SCALE;
   return (
     <View style={styles.container}>
       <Container style={styles.row} {...pressableProps}>
         {icon ? <IconTile icon={icon} tone={tone} /> : leading}
         <View style={styles.content}>
-          <View style={styles.texts}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <ThemedText variant="rowTitle">{title}</ThemedText>
             {Boolean(subtitle) && (
               <ThemedText variant="secondary" color="onSurfaceVariant">
@@ -64,5 +69,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexBasis: 110, gap: 1 },
+  texts: { flexGrow: 1, gap: 1 },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING, TONES, TOUCH_TARGET_SIZE } from '../../config/theme';
 import useAnnouncement from '../../hooks/useAnnouncement';
@@ -6,6 +6,7 @@ import PressableArea from './PressableArea';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
 
+const MIN_TEXT_WIDTH = 130;
 const DEFAULT_ICONS = {
   primary: 'information',
   neutral: 'information',
@@ -23,6 +24,7 @@ export default function NoticeBanner({
   style,
 }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { color, background } = TONES[tone];
   const isAlert = tone === 'error';
   useAnnouncement(isAlert ? text : null);
@@ -35,7 +37,7 @@ export default function NoticeBanner({
           aria-live={isAlert ? undefined : 'polite'}
           variant="label"
           color={color}
-          style={styles.text}
+          style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
         >
           {text}
         </ThemedText>
@@ -60,6 +62,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.button,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
-  text: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
+  text: { flexGrow: 1, paddingVertical: SPACING.md },
   action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

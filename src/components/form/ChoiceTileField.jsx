@@ -1,14 +1,12 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import { RADIUS, SPACING } from '../../config/theme';
+import { LARGE_FONT_SCALE, RADIUS, SPACING } from '../../config/theme';
 import PressableArea from '../common/PressableArea';
 import SectionTitle from '../common/SectionTitle';
 import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import FieldMessage from './FieldMessage';
-
-const LARGE_FONT_SCALE = 1.3;
 
 /** One choice among `options` `{ value, label, icon }`, as a grid of icon tiles. */
 export default function ChoiceTileField({ control, name, label, options, columnCount = 3 }) {
