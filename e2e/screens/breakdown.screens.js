@@ -34,7 +34,7 @@ captureFlow('breakdown from request to outcome', async ({ page, t, open, capture
   await captureAfter('breakdown.states.breakdown.dispatched', 'breakdown-dispatched');
   await pressButton(page, t('breakdown.correction.title'));
   await captureAfter('breakdown.correction.submit', 'breakdown-correction');
-  await pressButton(page, t('common.back'));
+  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
   await pressButton(page, t('breakdown.cancel.button'));
   await captureAfter('breakdown.cancel.keep', 'breakdown-cancel');
   await pressButton(page, t('breakdown.cancel.keep'));
