@@ -55,6 +55,16 @@ describe('planReminder', () => {
     });
   });
 
+  it('reminds of the end of the stay when the fee begins in a minute', () => {
+    const answer = {
+      ...ANSWER,
+      status: 'free',
+      nextRestriction: { status: 'fee', startsAt: getInstant('10:01') },
+    };
+
+    expect(planReminder(answer, getTimeMs('10:00')).reason).toBe('leave');
+  });
+
   it('reminds at half time when little time is left', () => {
     expect(planReminder(ANSWER, getTimeMs('11:50')).remindAtMs).toBe(getTimeMs('11:55'));
   });

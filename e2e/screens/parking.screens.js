@@ -45,7 +45,7 @@ captureFlow('zones', async ({ page, t, open, capture }) => {
 });
 
 captureFlow('parking check', async ({ page, t, open, capture }) => {
-  await open({ path: 'parking' });
+  await open({ path: 'parking', device: { hasExactAlarms: false } });
   await page.getByText(t('parking.signDecides')).waitFor();
   await capture('parking-check');
   await pressButton(page, t('parking.reminder.schedule', { time: '' }));

@@ -26,17 +26,16 @@ export function listDeadlines({ status, leaveBy, nextRestriction }) {
   return deadlines.filter(Boolean).sort((first, second) => first.deadlineMs - second.deadlineMs);
 }
 
-/** `{ reason, deadlineMs, remindAtMs, position }`, or null. A short stay is reminded at half time. */
+/**
+ * `{ reason, deadlineMs, remindAtMs, position }` for the first deadline that leaves time for a reminder, or null.
+ * A short stay is reminded at half time.
+ */
 export function planReminder(answer, nowMs) {
-  const [deadline] = listDeadlines(answer);
-  if (!deadline) {
-    return null;
-  }
-  const leadMs = Math.min(REMINDER_LEAD_MS, (deadline.deadlineMs - nowMs) / 2);
-  const remindAtMs = Math.round(deadline.deadlineMs - leadMs);
-  return remindAtMs - nowMs < MIN_REMINDER_DELAY_MS
-    ? null
-    : { ...deadline, remindAtMs, position: answer.position };
+  const reminders = listDeadlines(answer).map(deadline => {
+    const leadMs = Math.min(REMINDER_LEAD_MS, (deadline.deadlineMs - nowMs) / 2);
+    return { ...deadline, remindAtMs: Math.round(deadline.deadlineMs - leadMs), position: answer.position };
+  });
+  return reminders.find(({ remindAtMs }) => remindAtMs - nowMs >= MIN_REMINDER_DELAY_MS) ?? null;
 }
 
 /** True if `reminder`, which may be null, was set at the position of `answer`. */

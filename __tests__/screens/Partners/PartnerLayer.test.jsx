@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { enterText, pressControl, renderApp } from '../../support/renderApp';
+import { changeDevice, enterText, pressControl, renderApp } from '../../support/renderApp';
 import { CAFE, GRAZ_SPA, TYRE_SHOP, TYRE_SHOP_DETAIL } from './partnerFixtures';
 
 function renderLayer() {
@@ -50,6 +50,16 @@ it('offers all partners again when nothing matches', async () => {
 
 it('opens a branch from the list', async () => {
   await renderLayer();
+
+  await pressControl(/10 % auf Service/);
+
+  expect(await screen.findByText('Show your membership card when you pay.')).toBeOnTheScreen();
+});
+
+it('opens a listed branch without a connection', async () => {
+  const { device } = await renderLayer();
+  await screen.findByText('Reifen Huber');
+  await changeDevice(device, { network: 'offline' });
 
   await pressControl(/10 % auf Service/);
 

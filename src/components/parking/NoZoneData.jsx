@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { SPACING } from '../../config/theme';
 import useMapLayer from '../../hooks/useMapLayer';
 import { getDistanceMeters } from '../../utils/geometry';
@@ -19,8 +20,11 @@ export default function NoZoneData({ cities }) {
       <ThemedText variant="secondary" color="onSurfaceVariant" style={styles.hint}>
         {t('parking.chooseCity')}
       </ThemedText>
-      {nearestCities.map(city => (
-        <ZoneCityRow key={city.id} item={city} />
+      {nearestCities.map((city, index) => (
+        <View key={city.id}>
+          {index > 0 && <Divider bold />}
+          <ZoneCityRow item={city} />
+        </View>
       ))}
     </View>
   );

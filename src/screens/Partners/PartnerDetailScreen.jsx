@@ -6,15 +6,14 @@ import NavigateButton from '../../components/map/NavigateButton';
 import DiscountCard from '../../components/partners/DiscountCard';
 import PartnerMarker from '../../components/partners/PartnerMarker';
 import RemindNearbyCard from '../../components/partners/RemindNearbyCard';
-import useCachedQuery from '../../hooks/useCachedQuery';
 import useDistanceText from '../../hooks/useDistanceText';
-import { partnerApi } from '../../services/partnerApi';
+import usePartnerBranchDetail from '../../hooks/usePartnerBranchDetail';
 import { joinDetails } from '../../utils/text';
 
 /** Params: `branchId`. */
 export default function PartnerDetailScreen({ route }) {
   const { branchId } = route.params;
-  const query = useCachedQuery(partnerApi.endpoints.getPartnerBranch, branchId);
+  const query = usePartnerBranchDetail(branchId);
   const branch = query.data;
   const distanceText = useDistanceText(branch);
 
@@ -35,7 +34,7 @@ export default function PartnerDetailScreen({ route }) {
         {() => (
           <>
             <DiscountCard branch={branch} />
-            <OpeningHoursCard hours={branch.hours} />
+            {branch.hours && <OpeningHoursCard hours={branch.hours} />}
             <RemindNearbyCard branchId={branchId} />
           </>
         )}
