@@ -208,3 +208,15 @@ test('a renewed membership is saved and recorded', async ({ consolePage }) => {
     hasTravelCover: true,
   });
 });
+
+test('a half-typed date does not clear the stored one', async ({ consolePage }) => {
+  const account = await createAccount('member');
+  await openConsole(consolePage, `members/${account.memberNumber}`);
+  await getButton(consolePage, 'Edit').click();
+  await consolePage.getByLabel('Valid until').press('Backspace');
+
+  await getButton(consolePage, 'Save').click();
+
+  await expect(consolePage.getByLabel('Valid until')).toBeFocused();
+  expect((await callApi('GET /me', { account })).membership.validUntil).not.toBeNull();
+});

@@ -8,5 +8,5 @@ export function Fact({ label, children }) {
 }
 
 export default function FactList({ children }) {
-  return <dl className="grid grid-cols-[8.5rem_1fr] gap-x-3 gap-y-2">{children}</dl>;
+  return <dl className="grid grid-cols-[7.5rem_1fr] gap-x-3 gap-y-2">{children}</dl>;
 }

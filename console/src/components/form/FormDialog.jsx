@@ -41,7 +41,13 @@ export default function FormDialog({
 
   function handleSubmit(event) {
     event.preventDefault();
-    submitForm();
+    // A half-typed date has the value "", which would clear the stored date.
+    const incompleteControl = [...event.target.elements].find(control => control.validity.badInput);
+    if (incompleteControl) {
+      incompleteControl.reportValidity();
+    } else {
+      submitForm();
+    }
   }
 
   function handleCancel(event) {

@@ -21,7 +21,7 @@ export default function DetailPane({ title, tags, subtitle, actions, banners, si
         <div className="flex flex-wrap gap-2">{actions}</div>
       </div>
       {banners}
-      <div className="grid items-start gap-4 @3xl:grid-cols-[3fr_2fr]">
+      <div className="grid items-start gap-4 @3xl:grid-cols-[5fr_4fr]">
         <div className="min-w-0 space-y-4">{children}</div>
         <div className="min-w-0 space-y-4">{sideColumn}</div>
       </div>

@@ -6,7 +6,7 @@ export default function SplitLayout({ title, action, emptyDetail, children }) {
   const { pathname } = useLocation();
   return (
     <div className="flex min-h-0 flex-1">
-      <div className="flex w-80 shrink-0 flex-col border-r border-outline-variant bg-surface xl:w-96">
+      <div className="flex w-80 shrink-0 flex-col border-r border-outline-variant bg-surface xl:w-88">
         <div className="flex h-16 shrink-0 items-center justify-between gap-2 px-4">
           <h1 className="text-xl font-bold">{title}</h1>
           {action}

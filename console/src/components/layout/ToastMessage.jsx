@@ -15,7 +15,7 @@ export default function ToastMessage() {
   }, [dispatch, toast]);
 
   return (
-    <div role="status" className="pointer-events-none fixed bottom-16 left-62">
+    <div role="status" className="pointer-events-none fixed right-6 bottom-16">
       {toast && (
         <p className="flex items-center gap-2 rounded-lg bg-on-surface px-4 py-2.5 font-medium text-surface shadow-lg">
           <Check size={16} />
