@@ -2,7 +2,7 @@ import { Search } from 'lucide-react';
 
 export default function SearchInput({ label, onChange, ...inputProps }) {
   return (
-    <div className="relative min-w-56 flex-1">
+    <div className="relative min-w-64 flex-1">
       <Search size={16} className="pointer-events-none absolute top-2.5 left-3 text-on-surface-variant" />
       <input
         type="search"
