@@ -8,7 +8,8 @@ function applyRetentionAfter({ clock, context }, dayCount) {
   return applyRetention(context);
 }
 
-const countRows = ({ database }, tableName) => database.prepare(`SELECT count(*) FROM ${tableName}`).pluck().get();
+const countRows = ({ database }, tableName) =>
+  database.prepare(`SELECT count(*) FROM ${tableName}`).pluck().get();
 
 async function createReportContext() {
   const server = await createAssistanceContext();

@@ -14,9 +14,13 @@ const FEBRUARY = '2027-02-12T09:00:00Z';
 function createSampleContext() {
   const config = createProcessConfig();
   const loadSamples = vi.fn(context =>
-    importSampleFile(context, 'partners', { fileName: 'partners.csv', content: IMPORT_FILES.partners.content }),
+    importSampleFile(context, 'partners', {
+      fileName: 'partners.csv',
+      content: IMPORT_FILES.partners.content,
+    }),
   );
-  const prepareAt = time => prepareSampleDirectory({ config, clock: { now: () => new Date(time) }, loadSamples });
+  const prepareAt = time =>
+    prepareSampleDirectory({ config, clock: { now: () => new Date(time) }, loadSamples });
   return { config, loadSamples, prepareAt };
 }
 

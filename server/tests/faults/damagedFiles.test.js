@@ -7,7 +7,13 @@ import { listFeedFiles } from '../../src/repositories/timetable.repository.js';
 import { readStreetManifest } from '../../src/routing/streets/streetData.js';
 import { createZip, formatTable } from '../support/gtfsFeed.js';
 import { FEED_TABLES, IMPORT_FILES, importFile } from './importFiles.js';
-import { checkProperty, listKeyPaths, malformedText, malformedValue, replaceValue } from './malformedValues.js';
+import {
+  checkProperty,
+  listKeyPaths,
+  malformedText,
+  malformedValue,
+  replaceValue,
+} from './malformedValues.js';
 import { startPopulatedServer } from './operations.js';
 import { watchCommits } from './secondConnection.js';
 
@@ -31,7 +37,10 @@ function damageBytes(content) {
 function damageToken(text) {
   return fc
     .tuple(fc.constantFrom(...text.matchAll(TOKEN_PATTERN)), malformedText)
-    .map(([match, replacement]) => text.slice(0, match.index) + replacement + text.slice(match.index + match[0].length));
+    .map(
+      ([match, replacement]) =>
+        text.slice(0, match.index) + replacement + text.slice(match.index + match[0].length),
+    );
 }
 
 function damageJsonValue(text) {
@@ -71,17 +80,23 @@ function checkImports(kind, contentArbitrary, encodeContent = content => content
 }
 
 describe('an import is valid or changes nothing', () => {
-  it.each(IMPORT_KINDS)('%s with damaged bytes', kind => checkImports(kind, damageBytes(IMPORT_FILES[kind].content)));
+  it.each(IMPORT_KINDS)('%s with damaged bytes', kind =>
+    checkImports(kind, damageBytes(IMPORT_FILES[kind].content)),
+  );
 
-  it.each(TEXT_KINDS)('%s with a malformed token', kind => checkImports(kind, damageToken(IMPORT_FILES[kind].content)));
+  it.each(TEXT_KINDS)('%s with a malformed token', kind =>
+    checkImports(kind, damageToken(IMPORT_FILES[kind].content)),
+  );
 
   it.each(JSON_KINDS)('%s with a malformed value', kind =>
-    checkImports(kind, damageJsonValue(IMPORT_FILES[kind].content)));
+    checkImports(kind, damageJsonValue(IMPORT_FILES[kind].content)),
+  );
 
   it.each(Object.keys(FEED_TABLES))('gtfs with a malformed token in %s', tableName =>
     checkImports('gtfs', damageToken(formatTable(FEED_TABLES[tableName])), table =>
       createZip({ ...FEED_TABLES, [tableName]: table }),
-    ));
+    ),
+  );
 
   it.each(IMPORT_KINDS)('%s refuses an empty file', async kind => {
     await expect(importFile(server, kind, '')).rejects.toBeInstanceOf(OperatorError);

@@ -29,7 +29,12 @@ export function useDataDirectory(config, operation) {
 
 /** Returns `{ userId, vehicleId, headers }` of a new active member. */
 export function insertSignedInMember(context, memberNumber) {
-  const account = { role: 'member', email: `${memberNumber}@example.at`, memberNumber, passwordHash: 'unused' };
+  const account = {
+    role: 'member',
+    email: `${memberNumber}@example.at`,
+    memberNumber,
+    passwordHash: 'unused',
+  };
   const ids = insertTestAccount(context, account);
   return { ...ids, headers: { Authorization: `Bearer ${startSession(context, ids.userId).accessToken}` } };
 }

@@ -15,12 +15,21 @@ export const FEED_TABLES = createFeedTables({
   ],
 });
 
-export const OSM_NODES = [
+const OSM_NODES = [
   createPlace('city', 'Wien', [48.21, 16.37]),
   createHouse('Erdbergstraße', '1', 'Wien', [48.2, 16.4]),
   { lat: 48.22, lng: 16.41, tags: { amenity: 'fuel', name: 'Tanke' } },
   { lat: 48.23, lng: 16.42, tags: { amenity: 'charging_station', 'socket:type2': '2' } },
 ];
+
+// It passes the stops of FEED_TABLES.
+const ROAD = {
+  points: [48, 48.05, 48.1, 48.15].map(lat => [lat, 16]),
+  tags: { highway: 'primary', ref: 'B1' },
+};
+
+/** Unlike the `osm` file below, this builds a street graph, which takes seconds. */
+export const OSM_CONTENT_WITH_ROAD = createOsmContent({ nodes: OSM_NODES, ways: [ROAD] });
 
 const FLOW_SEGMENT = createZoneFeature(
   { id: 'flow', roadRef: 'A23', level: 'slow', measuredAt: '2027-01-12T08:55:00Z' },
@@ -79,6 +88,6 @@ export function importFile(server, kind, content = IMPORT_FILES[kind].content, o
 
 export async function importAllFiles(server) {
   for (const kind of Object.keys(IMPORT_FILES)) {
-    await importFile(server, kind);
+    await importFile(server, kind, kind === 'osm' ? OSM_CONTENT_WITH_ROAD : undefined);
   }
 }

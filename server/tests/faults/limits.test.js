@@ -19,7 +19,10 @@ describe('size limits', async () => {
   const member = server.createAccount('member');
 
   it('refuses a JSON body over 64 KB', async () => {
-    const response = await server.api.patch('/me').set(member.headers).send({ displayName: 'x'.repeat(65_536) });
+    const response = await server.api
+      .patch('/me')
+      .set(member.headers)
+      .send({ displayName: 'x'.repeat(65_536) });
 
     expect([response.status, response.body.code]).toEqual([413, 'too_large']);
   });
@@ -30,7 +33,10 @@ describe('size limits', async () => {
       targetId: String(index).padStart(60, '0'),
     }));
 
-    const response = await server.api.patch('/me/favourites').set(member.headers).send({ added: targets, removed: targets });
+    const response = await server.api
+      .patch('/me/favourites')
+      .set(member.headers)
+      .send({ added: targets, removed: targets });
 
     expect(response.status).toBe(200);
   });
@@ -52,14 +58,19 @@ describe('size limits', async () => {
     expect(response.body.fields.photo.message).toContain('exceeds pixel limit');
   });
 
-  it.each(['18,46,9,50', '9,46,18,91', '9,46,181,50', '9,46,18', '9,46,1e999,50'])('refuses bbox %s', async bbox => {
-    const response = await server.api.get('/garages').query({ bbox });
+  it.each(['18,46,9,50', '9,46,18,91', '9,46,181,50', '9,46,18', '9,46,1e999,50'])(
+    'refuses bbox %s',
+    async bbox => {
+      const response = await server.api.get('/garages').query({ bbox });
 
-    expect([response.status, Object.keys(response.body.fields)]).toEqual([422, ['bbox']]);
-  });
+      expect([response.status, Object.keys(response.body.fields)]).toEqual([422, ['bbox']]);
+    },
+  );
 
   it('refuses a zip with over 200 entries', async () => {
-    const extraTables = Object.fromEntries(Array.from({ length: 200 }, (unused, index) => [`${index}.txt`, 'x']));
+    const extraTables = Object.fromEntries(
+      Array.from({ length: 200 }, (unused, index) => [`${index}.txt`, 'x']),
+    );
 
     const result = importFile(server, 'gtfs', await createZip({ ...FEED_TABLES, ...extraTables }));
 
@@ -88,7 +99,10 @@ describe('size limits', async () => {
     ['an external entity', '<!ENTITY text SYSTEM "other.xml">', '&text;'],
     ['elements nested 50,000 deep', '', '<a>'.repeat(50_000) + '</a>'.repeat(50_000)],
   ])('refuses XML with %s', async (description, declaration, detail) => {
-    const xml = createDatexXml([{ id: 'e1', detail }]).replace('<payload', `<!DOCTYPE payload [${declaration}]><payload`);
+    const xml = createDatexXml([{ id: 'e1', detail }]).replace(
+      '<payload',
+      `<!DOCTYPE payload [${declaration}]><payload`,
+    );
 
     await expect(importFile(server, 'traffic', xml)).rejects.toThrow('is not complete XML');
   });
@@ -98,7 +112,10 @@ describe('rate limits', () => {
   const createLimitedContext = environment =>
     createTestContext({ environment: { RATE_LIMIT_PER_MINUTE: String(RATE_LIMIT), ...environment } });
   const postBreakdown = (api, { headers, vehicleId }) =>
-    api.post('/breakdown').set(headers).send({ ...BREAKDOWN_BODY, vehicleId });
+    api
+      .post('/breakdown')
+      .set(headers)
+      .send({ ...BREAKDOWN_BODY, vehicleId });
 
   /** Sends one request more than the limit and returns the last response. */
   async function exceedLimit(sendRequest) {
@@ -120,13 +137,18 @@ describe('rate limits', () => {
   it.each([
     ['0', 429],
     ['1', 200],
-  ])('with TRUSTED_PROXY_COUNT=%s answers changing X-Forwarded-For values with %i', async (proxyCount, status) => {
-    const { api } = await createLimitedContext({ TRUSTED_PROXY_COUNT: proxyCount });
+  ])(
+    'with TRUSTED_PROXY_COUNT=%s answers changing X-Forwarded-For values with %i',
+    async (proxyCount, status) => {
+      const { api } = await createLimitedContext({ TRUSTED_PROXY_COUNT: proxyCount });
 
-    const response = await exceedLimit(index => api.get('/config').set('X-Forwarded-For', `192.0.2.${index}`));
+      const response = await exceedLimit(index =>
+        api.get('/config').set('X-Forwarded-For', `192.0.2.${index}`),
+      );
 
-    expect(response.status).toBe(status);
-  });
+      expect(response.status).toBe(status);
+    },
+  );
 
   it('lets many members behind an exhausted address sign in, refresh and ask for help', async () => {
     const { api, createAccount } = await createLimitedContext();

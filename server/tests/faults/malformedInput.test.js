@@ -1,7 +1,20 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { checkProperty, listKeyPaths, malformedText, malformedValue, replaceValue } from './malformedValues.js';
-import { createOwner, OPERATIONS, prepareRequest, sendRequest, startPopulatedServer } from './operations.js';
+import {
+  checkProperty,
+  listKeyPaths,
+  malformedText,
+  malformedValue,
+  replaceValue,
+} from './malformedValues.js';
+import {
+  createOwner,
+  formatPath,
+  OPERATIONS,
+  prepareRequest,
+  sendRequest,
+  startPopulatedServer,
+} from './operations.js';
 import { watchCommits } from './secondConnection.js';
 
 // A wrong code uses up an attempt, so these write although they refuse.
@@ -63,16 +76,19 @@ describe('malformed input', () => {
     await checkProperty(createMutationArbitrary(request), checkMutation);
   });
 
-  it.each(OPERATIONS.filter(({ hasBody }) => hasBody))('$method $path refuses an unreadable body', async operation => {
-    const { pathValues, headers } = await prepareNewRequest(operation);
-    const url = server.baseUrl + operation.path.replaceAll(/\{(\w+)\}/g, (match, name) => pathValues[name]);
-    const method = operation.method.toUpperCase();
+  it.each(OPERATIONS.filter(({ hasBody }) => hasBody))(
+    '$method $path refuses an unreadable body',
+    async operation => {
+      const { pathValues, headers } = await prepareNewRequest(operation);
+      const url = server.baseUrl + formatPath({ operation, pathValues });
+      const method = operation.method.toUpperCase();
 
-    for (const [typeHeaders, body] of UNREADABLE_BODIES) {
-      const response = await fetch(url, { method, headers: { ...headers, ...typeHeaders }, body });
+      for (const [typeHeaders, body] of UNREADABLE_BODIES) {
+        const response = await fetch(url, { method, headers: { ...headers, ...typeHeaders }, body });
 
-      const description = `${JSON.stringify(typeHeaders)} ${body?.slice(0, 30)}: ${await response.text()}`;
-      expect([415, 422], description).toContain(response.status);
-    }
-  });
+        const description = `${JSON.stringify(typeHeaders)} ${body?.slice(0, 30)}: ${await response.text()}`;
+        expect([415, 422], description).toContain(response.status);
+      }
+    },
+  );
 });

@@ -45,6 +45,7 @@ export function listKeyPaths(value) {
 /** Returns a copy of `container` with `replacement` at `keyPath`. */
 export function replaceValue(container, [key, ...remainingKeys], replacement) {
   const copy = Array.isArray(container) ? [...container] : { ...container };
-  copy[key] = remainingKeys.length > 0 ? replaceValue(container[key], remainingKeys, replacement) : replacement;
+  copy[key] =
+    remainingKeys.length > 0 ? replaceValue(container[key], remainingKeys, replacement) : replacement;
   return copy;
 }

@@ -61,9 +61,12 @@ export async function createOwner(server) {
   return owner;
 }
 
+export const formatPath = ({ operation, pathValues }) =>
+  operation.path.replaceAll(/\{(\w+)\}/g, (match, name) => pathValues[name]);
+
 /** Returns the supertest request for the result of `prepareRequest`. */
 export function sendRequest(server, { operation, pathValues, query, headers, body }) {
-  const path = operation.path.replaceAll(/\{(\w+)\}/g, (match, name) => pathValues[name]);
+  const path = formatPath({ operation, pathValues });
   const request = server.api[operation.method](path).query(query).set(headers);
   return operation.isMultipart ? request.field(body).attach('photo', photo, 'photo.jpg') : request.send(body);
 }

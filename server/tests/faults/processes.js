@@ -38,7 +38,9 @@ export function startProcess(config, scriptArguments, { stdout = 'pipe', environ
 export function waitForOutput({ child, exit }, pattern) {
   return new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', line => pattern.test(line) && resolve(pattern.exec(line)));
-    exit.then(async () => reject(new Error(`Exited before printing ${pattern}: ${await text(child.stderr)}`)));
+    exit.then(async () =>
+      reject(new Error(`Exited before printing ${pattern}: ${await text(child.stderr)}`)),
+    );
   });
 }
 

@@ -17,7 +17,10 @@ function createWrites(context, memberNumber) {
       .post('/breakdown')
       .set({ ...member.headers, 'Idempotency-Key': idempotencyKey })
       .send({ ...BREAKDOWN_BODY, vehicleId: member.vehicleId });
-  return [{ send: postBreakdown }, { send: api => postTrafficReport(api, member, { photo, idempotencyKey }) }];
+  return [
+    { send: postBreakdown },
+    { send: api => postTrafficReport(api, member, { photo, idempotencyKey }) },
+  ];
 }
 
 /** Sends each write that has no `acknowledgedId`, and kills the server after `killAfterCount` acknowledgements. */
@@ -67,7 +70,9 @@ it('stores every acknowledged write exactly once across kills', async () => {
       .pluck()
       .all();
     expect(storedIds.sort()).toEqual(writes.map(write => write.acknowledgedId).sort());
-    expect(database.prepare('SELECT count(*) FROM traffic_report_photos').pluck().get()).toBe(writes.length / 2);
+    expect(database.prepare('SELECT count(*) FROM traffic_report_photos').pluck().get()).toBe(
+      writes.length / 2,
+    );
     expect(database.pragma('integrity_check', { simple: true })).toBe('ok');
   });
 });

@@ -24,7 +24,11 @@ it('finishes a running request, closes sockets and the database, and exits with 
   const member = useDataDirectory(config, context => insertSignedInMember(context, '1'));
   const server = await startServerProcess(config);
   const accessToken = member.headers.Authorization.replace('Bearer ', '');
-  const socket = io(server.baseUrl, { transports: ['websocket'], auth: { accessToken }, reconnection: false });
+  const socket = io(server.baseUrl, {
+    transports: ['websocket'],
+    auth: { accessToken },
+    reconnection: false,
+  });
   await new Promise(resolve => socket.on('connect', resolve));
   const headers = { ...member.headers, 'Content-Type': 'application/json', Expect: '100-continue' };
   const request = http.request(`${server.baseUrl}/breakdown`, { method: 'POST', headers, agent: false });
@@ -48,7 +52,10 @@ it('keeps serving and still stops when its log cannot be written', async () => {
   onTestFinished(() => fs.closeSync(readOnlyDescriptor));
   const { portHolder, port } = await occupyPort();
   portHolder.close();
-  const server = startProcess(config, ['src/server.js'], { stdout: readOnlyDescriptor, environment: { PORT: port } });
+  const server = startProcess(config, ['src/server.js'], {
+    stdout: readOnlyDescriptor,
+    environment: { PORT: port },
+  });
   const getHealth = () => fetch(`http://127.0.0.1:${port}/health`);
 
   await vi.waitFor(getHealth, WAIT_OPTIONS);
@@ -60,7 +67,9 @@ it('keeps serving and still stops when its log cannot be written', async () => {
 it('names a port that is in use, without a stack trace', async () => {
   const { port } = await occupyPort();
 
-  const { child, exit } = startProcess(createProcessConfig(), ['src/server.js'], { environment: { PORT: port } });
+  const { child, exit } = startProcess(createProcessConfig(), ['src/server.js'], {
+    environment: { PORT: port },
+  });
 
   expect(await text(child.stderr)).toBe(`listen EADDRINUSE: address already in use 127.0.0.1:${port}\n`);
   expect(await exit).toEqual([1, null]);

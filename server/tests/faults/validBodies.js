@@ -35,7 +35,12 @@ export const VALID_BODIES = {
   updateStaffAbroadCase: { state: 'handled' },
   sendStaffAbroadMessage: { text: 'Hallo' },
   requestBreakdownHelp: ({ owner }) => ({ ...BREAKDOWN_BODY, vehicleId: owner.vehicleId, note: 'Parkplatz' }),
-  correctBreakdownCase: { ...POSITION, accuracyMeters: 10, phone: '+436601234567', locationDescription: 'A4' },
+  correctBreakdownCase: {
+    ...POSITION,
+    accuracyMeters: 10,
+    phone: '+436601234567',
+    locationDescription: 'A4',
+  },
   openStaffBreakdownCase: ({ owner }) => ({
     ...BREAKDOWN_BODY,
     memberNumber: owner.memberNumber,
