@@ -7,8 +7,11 @@ import { readMultipartBody } from './multipartBody.js';
 const MAX_JSON_BODY_SIZE = '64kb';
 const MAX_REPORTED_ERROR_COUNT = 20;
 
+// Text that was cut inside an emoji ends in a lone surrogate, which SQLite would store as invalid UTF-8.
+const repairText = (key, value) => (typeof value === 'string' ? value.toWellFormed() : value);
+
 const BODY_READERS = {
-  'application/json': promisify(express.json({ limit: MAX_JSON_BODY_SIZE })),
+  'application/json': promisify(express.json({ limit: MAX_JSON_BODY_SIZE, reviver: repairText })),
   'multipart/form-data': readMultipartBody,
 };
 

@@ -5,6 +5,7 @@ import {
   findOpenBreakdownCaseOfMember,
 } from '../repositories/breakdown.repository.js';
 import { insertStaffAction, listStaffActions } from '../repositories/staffAction.repository.js';
+import { parseInstant } from '../utils/instant.js';
 import {
   buildBreakdownCase,
   convertToMemberView,
@@ -75,17 +76,6 @@ function parseVehicle(context, { userId, body: { vehicleId, vehicle } }) {
   return { vehicleId: null, vehicle: { make: '', model: '', fuelType: null, year: null, ...vehicle } };
 }
 
-function parseEta(etaAt) {
-  if (etaAt === null) {
-    return null;
-  }
-  // The date-time format admits a leap second, which Date does not.
-  if (Number.isNaN(Date.parse(etaAt))) {
-    throw new InvalidFieldError('etaAt', 'format', `etaAt "${etaAt}" is not an instant`);
-  }
-  return new Date(etaAt).toISOString();
-}
-
 /** Returns `{ breakdownCase, isCreated }`. The case starts accepted, because a dispatcher has taken the call. */
 export function openCaseForCaller(context, { staff, idempotencyKey = null, body }) {
   return runCaseTransaction(context, () => {
@@ -127,7 +117,7 @@ export function updateDispatch(context, { staff, caseId, body }) {
       actions.push({ action: state });
     }
     if (etaAt !== undefined) {
-      changes.etaAt = parseEta(etaAt);
+      changes.etaAt = etaAt && parseInstant('etaAt', etaAt).toISOString();
       actions.push({ action: 'etaChanged', detail: changes.etaAt });
     }
     if (patrolPosition !== undefined) {

@@ -12,3 +12,10 @@ export function parseInstant(parameterName, text) {
   }
   return instant;
 }
+
+const LATEST_INSTANT_MS = Date.parse('9999-12-31T23:59:59Z');
+
+/** Formats an imported time. An offset can carry a feed's "never ends" into a five-digit year, which RFC 3339 lacks. */
+export function formatImportedInstant(timeMs) {
+  return new Date(Math.min(timeMs, LATEST_INSTANT_MS)).toISOString();
+}

@@ -5,6 +5,7 @@ import { OperatorError } from '../../src/errors.js';
 import { IMPORT_KINDS } from '../../src/importers/index.js';
 import { listFeedFiles } from '../../src/repositories/timetable.repository.js';
 import { readStreetManifest } from '../../src/routing/streets/streetData.js';
+import { importTrafficRecords } from '../support/datex.js';
 import { createZip, formatTable } from '../support/gtfsFeed.js';
 import { FEED_TABLES, IMPORT_FILES, importFile } from './importFiles.js';
 import {
@@ -101,4 +102,10 @@ describe('an import is valid or changes nothing', () => {
   it.each(IMPORT_KINDS)('%s refuses an empty file', async kind => {
     await expect(importFile(server, kind, '')).rejects.toBeInstanceOf(OperatorError);
   });
+});
+
+it('keeps an end time that its offset carries past the year 9999 a valid instant', async () => {
+  await importTrafficRecords(server, [{ id: 'endless', end: '9999-12-31T23:59:59-01:00' }]);
+
+  expect((await server.api.get('/traffic/endless')).body.end).toBe('9999-12-31T23:59:59.000Z');
 });

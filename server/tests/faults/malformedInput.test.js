@@ -92,3 +92,24 @@ describe('malformed input', () => {
     },
   );
 });
+
+describe('inputs that once failed', () => {
+  const prepareOperation = id => prepareNewRequest(OPERATIONS.find(({ operationId }) => operationId === id));
+
+  it('takes a breakdown note that was cut inside an emoji', async () => {
+    const request = await prepareOperation('requestBreakdownHelp');
+
+    const response = await sendRequest(server, replaceValue(request, ['body', 'note'], 'Hilfe \ud83d'));
+
+    expect(response.body.note).toBe('Hilfe \ufffd');
+  });
+
+  it.each([
+    ['updateStaffBreakdownCase', ['body', 'etaAt'], '9999-12-31T23:59:59-23:59'],
+    ['listStaffTrafficReports', ['query', 'page'], '1e999'],
+  ])('%s refuses %j = %s', async (operationId, keyPath, value) => {
+    const request = await prepareOperation(operationId);
+
+    expect((await sendRequest(server, replaceValue(request, keyPath, value))).status).toBe(422);
+  });
+});

@@ -1,4 +1,5 @@
 import { OperatorError } from '../../errors.js';
+import { formatImportedInstant } from '../../utils/instant.js';
 import { findElements, findText } from './elements.js';
 import { listOccurrences } from './recurrence.js';
 
@@ -62,8 +63,8 @@ function isWithdrawn(record) {
 }
 
 const formatPeriod = ({ startMs, endMs }) => ({
-  start: new Date(startMs).toISOString(),
-  end: endMs === Infinity ? null : new Date(endMs).toISOString(),
+  start: formatImportedInstant(startMs),
+  end: endMs === Infinity ? null : formatImportedInstant(endMs),
 });
 
 /** Returns `{ start, end }` for the record's current and coming periods; none when it has ended at `now`. */

@@ -1,4 +1,5 @@
 import '../../config/clock.js';
+import { formatImportedInstant } from '../../utils/instant.js';
 import { ValueError } from './recordError.js';
 
 const TIME =
@@ -38,5 +39,5 @@ export function parseInstantText(text) {
   }
   // The process runs in Europe/Vienna, so the Date constructor reads `parts` as Vienna time.
   const instant = offset ? new Date(wallTime - getOffsetMs(offset)) : new Date(...parts);
-  return instant.toISOString();
+  return formatImportedInstant(instant.getTime());
 }
