@@ -6,7 +6,6 @@ import useCaseTexts from '../../hooks/useCaseTexts';
 import useExternalApps from '../../hooks/useExternalApps';
 import useRemoteConfig from '../../hooks/useRemoteConfig';
 import { findLastAgentMessage, isOpenCase } from '../../utils/assistanceCase';
-import { joinDetails } from '../../utils/text';
 import LiveUpdateNote from '../breakdown/LiveUpdateNote';
 import ActionButton from '../common/ActionButton';
 import IconAction from '../common/IconAction';
@@ -37,7 +36,7 @@ export default function CaseThread({ query }) {
   const { unsentMessages, sendMessage, submitReply } = useAbroadReplies(abroadCase.id);
   useAnnouncement(findLastAgentMessage(abroadCase)?.text);
 
-  const stateText = joinDetails(getStateText('abroad', abroadCase), getReferenceText(abroadCase));
+  const stateText = `${getStateText('abroad', abroadCase)}\n${getReferenceText(abroadCase)}`;
   const pinnedContent = (
     <>
       {abroadCase.hasInjuries && abroadCase.state === 'open' && (
