@@ -69,7 +69,7 @@ captureFlow('Me tab of a guest', async flow => {
 captureFlow('home location', async ({ page, t, open, capture }) => {
   await open({ path: 'settings' });
   await pressButton(page, t('account.settings.homeUnset'));
-  await page.getByText('Erdbergstraße').waitFor();
+  await page.getByText(/, Wien$/).waitFor();
   await capture('account-home-pin');
   await pressButton(page, t('map.pin.confirm'));
   await page.getByRole('button', { name: t('account.settings.clearHome') }).waitFor();

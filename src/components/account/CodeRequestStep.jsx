@@ -3,10 +3,10 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useFormSubmit from '../../hooks/useFormSubmit';
 import { codeRequestSchema } from '../../utils/accountSchemas';
+import SubmitButton from '../form/SubmitButton';
 import DetailLayout from '../layout/DetailLayout';
 import EmailField from './EmailField';
 import FormIntro from './FormIntro';
-import SubmitButton from './SubmitButton';
 
 /** The first step of sign-up and password reset. `sendCode(email)` rejects with an ApiError. */
 export default function CodeRequestStep({ title, intro, defaultEmail, sendCode }) {

@@ -3,9 +3,9 @@ import ListRow from '../../components/common/ListRow';
 import OfflineBanner from '../../components/common/OfflineBanner';
 import RowGroup from '../../components/common/RowGroup';
 import StateMessage from '../../components/common/StateMessage';
-import FavouritePrice from '../../components/favourites/FavouritePrice';
 import FavouriteStar from '../../components/favourites/FavouriteStar';
 import DetailLayout from '../../components/layout/DetailLayout';
+import FavouriteFigure from '../../components/overview/FavouriteFigure';
 import useFavouriteSummaries from '../../hooks/useFavouriteSummaries';
 import useOpenFavourite from '../../hooks/useOpenFavourite';
 import { TARGET_ICONS } from '../../utils/favourites';
@@ -19,16 +19,19 @@ export default function FavouritesScreen({ navigation }) {
     const { targetType, targetId, name, summary } = favourite;
     const typeName = t(`account.favourites.types.${targetType}`);
     const isGone = query.isCurrent && !summary && targetType !== 'route';
+    // The figure of a route would cost a route search for each row.
+    const hasFigure = summary !== null && targetType !== 'route';
     return (
       <ListRow
         key={`${targetType}:${targetId}`}
         icon={TARGET_ICONS[targetType]}
         title={name ?? typeName}
         subtitle={isGone ? t('account.favourites.gone') : (summary?.address ?? (name && typeName))}
-        trailing={targetType === 'station' && summary && <FavouritePrice station={summary} />}
         onPress={() => openFavourite(favourite)}
         action={<FavouriteStar targetType={targetType} targetId={targetId} name={name} />}
-      />
+      >
+        {hasFigure && <FavouriteFigure favourite={favourite} />}
+      </ListRow>
     );
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import CodeEntry from '../../components/account/CodeEntry';
 import CodeRequestStep from '../../components/account/CodeRequestStep';
 import PasswordField from '../../components/account/PasswordField';
-import SubmitButton from '../../components/account/SubmitButton';
+import SubmitButton from '../../components/form/SubmitButton';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useEmailCode from '../../hooks/useEmailCode';
 import useFormSubmit from '../../hooks/useFormSubmit';

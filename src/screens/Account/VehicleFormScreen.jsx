@@ -1,9 +1,9 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import SubmitButton from '../../components/account/SubmitButton';
 import ChoiceField from '../../components/form/ChoiceField';
 import DiscardGuard from '../../components/form/DiscardGuard';
+import SubmitButton from '../../components/form/SubmitButton';
 import TextField from '../../components/form/TextField';
 import DetailLayout from '../../components/layout/DetailLayout';
 import InspectionMonthField from '../../components/vehicles/InspectionMonthField';

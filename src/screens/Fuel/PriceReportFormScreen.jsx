@@ -1,12 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import ActionButton from '../../components/common/ActionButton';
 import ListRow from '../../components/common/ListRow';
-import NoticeBanner from '../../components/common/NoticeBanner';
 import RowGroup from '../../components/common/RowGroup';
 import ChoiceField from '../../components/form/ChoiceField';
 import DiscardGuard from '../../components/form/DiscardGuard';
+import SubmitButton from '../../components/form/SubmitButton';
 import TextField from '../../components/form/TextField';
 import DetailLayout from '../../components/layout/DetailLayout';
 import { PRICED_FUEL_TYPES } from '../../config/constants';
@@ -46,7 +45,7 @@ export default function PriceReportFormScreen({ navigation, route }) {
     navigation.replace('PriceReportSent', { report: await createPriceReport(body).unwrap() });
   }
 
-  const { submitForm, isSubmitting, errorText } = useFormSubmit(form, sendReport, 'fuel');
+  const submission = useFormSubmit(form, sendReport, 'fuel');
   const fuelOptions = PRICED_FUEL_TYPES.map(value => ({
     value,
     label: t(`common.fuelTypes.${value}`),
@@ -59,15 +58,12 @@ export default function PriceReportFormScreen({ navigation, route }) {
         age: formatAge(lastPrice.reportedAt, nowMs),
       })
     : t('fuel.form.priceHint');
-  const footer = (
-    <>
-      {errorText && <NoticeBanner tone="error" text={errorText} />}
-      <ActionButton label={t('fuel.form.submit')} isBusy={isSubmitting} onPress={submitForm} />
-    </>
-  );
 
   return (
-    <DetailLayout title={t('fuel.station.reportPrice')} footer={footer}>
+    <DetailLayout
+      title={t('fuel.station.reportPrice')}
+      footer={<SubmitButton submission={submission} label={t('fuel.form.submit')} />}
+    >
       {station && (
         <RowGroup>
           <ListRow icon="gas-station" title={station.name} subtitle={station.address} />
@@ -91,7 +87,7 @@ export default function PriceReportFormScreen({ navigation, route }) {
         autoComplete="off"
         maxLength={MAX_PRICE_TEXT_LENGTH}
         returnKeyType="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
       <DiscardGuard control={control} />
     </DetailLayout>

@@ -106,6 +106,6 @@ export default function LayeredMapScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   chips: { position: 'absolute', left: 0, right: 0 },
-  buttons: { position: 'absolute', right: SPACING.page, gap: SPACING.sm },
+  buttons: { position: 'absolute', right: SPACING.page, flexDirection: 'row', gap: SPACING.sm },
   notice: { marginHorizontal: SPACING.page, marginBottom: SPACING.sm },
 });
