@@ -29,7 +29,7 @@ function getVerdict({ comparison, drive }) {
 function AmountLine({ label, amountText }) {
   return (
     <View accessible style={styles.line}>
-      <ThemedText style={styles.label}>{label}</ThemedText>
+      <ThemedText>{label}</ThemedText>
       <ThemedText isBold>{amountText}</ThemedText>
     </View>
   );
@@ -99,6 +99,5 @@ export default function DetourCard({ detour, price, litresPerFill }) {
 const styles = StyleSheet.create({
   card: { gap: 0, paddingBottom: SPACING.xs },
   calculation: { gap: SPACING.sm },
-  line: { flexDirection: 'row', gap: SPACING.md },
-  label: { flex: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
 });
