@@ -35,7 +35,7 @@ export default function ParkingReminderCard({ reminder, onCancel }) {
         <NoticeBanner
           icon="alarm"
           text={t('parking.reminder.inexact')}
-          actionLabel={t('common.openSettings')}
+          actionLabel={t('parking.reminder.allowAlarms')}
           onAction={notifications.openAlarmSettings}
         />
       )}

@@ -44,7 +44,8 @@ export default function ZoneFacts({ zone }) {
 
 const styles = StyleSheet.create({
   facts: { gap: 6 },
-  fact: { flexDirection: 'row', gap: SPACING.sm },
-  label: { flex: 2 },
-  value: { flex: 3, fontWeight: '500' },
+  // With large text the label outgrows its column, and the value moves to the next line.
+  fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  label: { minWidth: '38%' },
+  value: { flexGrow: 1, flexBasis: '56%', fontWeight: '500' },
 });
