@@ -1,4 +1,4 @@
-const { changeDevice, createAccount } = require('../support/fixtures');
+const { callApi, changeDevice, createAccount } = require('../support/fixtures');
 const { captureFlow } = require('../support/screenCapture');
 
 const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
@@ -39,6 +39,14 @@ captureFlow('long route', async ({ page, t, open, capture }) => {
   await capture('routes-search-start');
 });
 
+captureFlow('route from outside the network', async ({ page, t, open, capture }) => {
+  await open({ path: 'routes', device: { position: { lat: 45.44, lng: 12.33 } } });
+  await searchDestination({ page, t }, 'Graz');
+  await pressButton(page, 'Graz');
+  await page.getByText(t('routes.reasons.outside_area.title')).waitFor();
+  await capture('routes-outside-area');
+});
+
 captureFlow('departures', async ({ page, t, open, capture }) => {
   await open({ path: 'departures' });
   await page.getByText(t('routes.option.timetableNote')).waitFor();
@@ -50,6 +58,16 @@ captureFlow('departures', async ({ page, t, open, capture }) => {
 captureFlow('departures far from any stop', async ({ open, capture }) => {
   await open({ path: 'departures', device: { position: { lat: 47.5, lng: 13.6 } } });
   await capture('routes-departures-empty');
+});
+
+captureFlow('saved routes', async ({ page, open, capture }) => {
+  const account = await createAccount('member');
+  const from = { lat: 48.19872, lng: 16.40011, label: 'Erdbergstraße 54, Wien' };
+  const to = { lat: 47.0707, lng: 15.4395, label: 'Hauptplatz, Graz' };
+  await callApi('POST /me/routes', { account, body: { from, to, modes: ['car'] } });
+  await open({ path: 'saved-routes', account });
+  await page.getByText(to.label).waitFor();
+  await capture('routes-saved-list');
 });
 
 captureFlow('saved routes without any', async ({ open, capture }) => {

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { listTrafficEventsAlongLine } from '../src/services/traffic.service.js';
 import { importTrafficRecords } from './support/datex.js';
 import { createTestContext } from './support/testContext.js';
 
@@ -62,6 +63,18 @@ describe('recurring DATEX II periods', () => {
     const { listEvents } = await importRoadworks(pattern);
 
     expect(await listEvents()).toMatchObject([{ start: `${start}:00.000Z`, end: `${end}:00.000Z` }]);
+  });
+
+  it('gives a later trip the night in which it departs', async () => {
+    const { context } = await importRoadworks(NIGHTS);
+    const line = [
+      [16.39, 48.2],
+      [16.41, 48.2],
+    ];
+
+    const events = listTrafficEventsAlongLine(context, line, new Date('2027-01-15T22:00:00Z'));
+
+    expect(events).toMatchObject([{ start: '2027-01-15T20:00:00.000Z' }]);
   });
 
   it('skips an exception period', async () => {

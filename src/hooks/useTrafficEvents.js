@@ -1,19 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { MINUTE_MS } from '../config/constants';
 import { trafficApi } from '../services/trafficApi';
 import { filterTrafficEvents, formatRouteParameter } from '../utils/trafficEvent';
 import useCachedQuery from './useCachedQuery';
+import useFocusedPolling from './useFocusedPolling';
 import useNow from './useNow';
 
 export const NATIONWIDE_TRAFFIC_CACHE_KEY = 'traffic:nationwide';
-
-const POLL_INTERVAL_MS = 2 * MINUTE_MS;
-
-/** Query options that poll while the screen is in front. */
-export function useTrafficPolling() {
-  return { pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0, skipPollingIfUnfocused: true };
-}
+export const TRAFFIC_POLL_INTERVAL_MS = 2 * MINUTE_MS;
 
 /** The events of `type` that have not ended: nationwide, or along `route` `{ from, to }` in driving order. */
 export default function useTrafficEvents({ type, route }) {
@@ -21,7 +15,10 @@ export default function useTrafficEvents({ type, route }) {
   const query = useCachedQuery(
     trafficApi.endpoints.listTrafficEvents,
     route ? { route: formatRouteParameter(route) } : {},
-    { ...useTrafficPolling(), ...(!route && { cacheKey: NATIONWIDE_TRAFFIC_CACHE_KEY }) },
+    {
+      ...useFocusedPolling(TRAFFIC_POLL_INTERVAL_MS),
+      ...(!route && { cacheKey: NATIONWIDE_TRAFFIC_CACHE_KEY }),
+    },
   );
   const items = query.data?.items;
   const events = useMemo(() => filterTrafficEvents(items ?? [], { type, nowMs }), [items, type, nowMs]);

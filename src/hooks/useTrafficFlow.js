@@ -3,9 +3,10 @@ import { MINUTE_MS } from '../config/constants';
 import { trafficApi } from '../services/trafficApi';
 import { isFlowCurrent } from '../utils/trafficFlow';
 import useCachedQuery from './useCachedQuery';
+import useFocusedPolling from './useFocusedPolling';
 import useMapLayer from './useMapLayer';
 import useNow from './useNow';
-import { useTrafficPolling } from './useTrafficEvents';
+import { TRAFFIC_POLL_INTERVAL_MS } from './useTrafficEvents';
 
 /** The current flow segments around the viewport. `measuredAt` is undefined while loading and null without any data. */
 export default function useTrafficFlow() {
@@ -14,7 +15,7 @@ export default function useTrafficFlow() {
   const { data } = useCachedQuery(
     trafficApi.endpoints.listTrafficFlow,
     { bbox },
-    { ...useTrafficPolling(), cacheKey: 'layer:trafficFlow' },
+    { ...useFocusedPolling(TRAFFIC_POLL_INTERVAL_MS), cacheKey: 'layer:trafficFlow' },
   );
   const segments = useMemo(
     () => data?.items.filter(segment => isFlowCurrent(segment.measuredAt, nowMs)) ?? [],

@@ -30,11 +30,20 @@ function isNoBetterThanTransit(option, options) {
   );
 }
 
+/** Such as a drive to a park-and-ride site that takes as long as the drive to the destination. */
+function savesNoStreetTime({ mode, legs }, options) {
+  return (
+    mode === 'combined' &&
+    options.some(other => other.mode === legs[0].mode && other.durationSeconds <= legs[0].durationSeconds)
+  );
+}
+
 /** Orders `options` by arrival and leaves out the absurd ones. A long walk or ride stays if nothing else exists. */
 export function rankOptions(options) {
   const hasEasyOption = !options.every(exceedsEffortLimit);
   return options
     .filter(option => !(hasEasyOption && exceedsEffortLimit(option)))
     .filter(option => !isMuchSlowerThanSameMode(option, options) && !isNoBetterThanTransit(option, options))
+    .filter(option => !savesNoStreetTime(option, options))
     .sort(compareByArrival);
 }

@@ -2,6 +2,9 @@ import { formatEpochSeconds } from './transit/serviceDays.js';
 
 export const parseEpochSeconds = instant => Date.parse(instant) / 1000;
 
+/** Times are shown in minutes, so they add up only if every leg lasts whole minutes. */
+export const roundToMinutes = seconds => Math.round(seconds / 60) * 60;
+
 const describeEndpoint = ({ name = null, lat, lng, platform = null }) => ({ name, lat, lng, platform });
 
 /**
@@ -22,6 +25,11 @@ export function createStreetLeg(way, departEpochSeconds) {
     isEstimated: polyline === null,
     mainRoadName,
   };
+}
+
+/** The way of `createStreetLeg` for a StreetRoute. It lasts at least a minute. */
+export function createStreetWay(route, { mode, from, to }) {
+  return { ...route, mode, from, to, durationSeconds: Math.max(60, roundToMinutes(route.durationSeconds)) };
 }
 
 export function createRouteOption(mode, legs) {

@@ -11,7 +11,7 @@ function isInEffectDuring(event, { departAt, arriveAt }) {
 export function describeCarRoute(context, { route, to, departAt, fuelType }) {
   const arriveAt = new Date(departAt.getTime() + route.durationSeconds * 1000);
   return {
-    trafficEvents: listTrafficEventsAlongLine(context, route.coordinates).filter(event =>
+    trafficEvents: listTrafficEventsAlongLine(context, route.coordinates, departAt).filter(event =>
       isInEffectDuring(event, { departAt, arriveAt }),
     ),
     fuelStations: listCheapestAlongRoute(context, { route, fuelType, departAt }),

@@ -1,5 +1,10 @@
 import { compareByArrival } from '../routing/optionRanking.js';
-import { createRouteOption, createStreetLeg, parseEpochSeconds } from '../routing/routeOption.js';
+import {
+  createRouteOption,
+  createStreetLeg,
+  createStreetWay,
+  parseEpochSeconds,
+} from '../routing/routeOption.js';
 import { getOpeningState } from '../utils/openingHours.js';
 import { listNearbyGarages } from './garage.service.js';
 import { findStreetRoute } from './streetRoute.service.js';
@@ -37,7 +42,8 @@ async function findHubOptions(search, mode, hub) {
   if (!route) {
     return [];
   }
-  const leadSeconds = route.durationSeconds + PARKING_SECONDS_BY_MODE[mode];
+  const way = createStreetWay(route, { mode, from: search.from, to: hub });
+  const leadSeconds = way.durationSeconds + PARKING_SECONDS_BY_MODE[mode];
   const journeys = await findJourneyLegs(search, {
     start: hub,
     stops: hub.stops,
@@ -47,7 +53,6 @@ async function findHubOptions(search, mode, hub) {
   return journeys
     .slice(0, 1)
     .map(legs => {
-      const way = { ...route, mode, from: search.from, to: hub };
       const firstLeg = createStreetLeg(way, parseEpochSeconds(legs[0].departAt) - leadSeconds);
       return createRouteOption('combined', [{ ...firstLeg, garageId: hub.id }, ...legs]);
     })

@@ -1,5 +1,5 @@
 import { rankOptions } from '../routing/optionRanking.js';
-import { createRouteOption, createStreetLeg } from '../routing/routeOption.js';
+import { createRouteOption, createStreetLeg, createStreetWay } from '../routing/routeOption.js';
 import { findCombinedOptions } from './combinedRoute.service.js';
 import { findStreetRoute } from './streetRoute.service.js';
 import { findTransitOptions, prepareTransitSearch } from './transitRoute.service.js';
@@ -11,7 +11,7 @@ async function findStreetOptions(context, mode, { from, to, departEpochSeconds }
   if (status !== 'ok') {
     return { options: [], reason: status };
   }
-  const leg = createStreetLeg({ ...route, mode, from, to }, departEpochSeconds);
+  const leg = createStreetLeg(createStreetWay(route, { mode, from, to }), departEpochSeconds);
   return { options: [createRouteOption(mode, [leg])] };
 }
 

@@ -13,9 +13,9 @@ const MAX_FLOW_AGE_MS = 30 * 60_000;
 
 const compareByDistance = (first, second) => first.distanceMeters - second.distanceMeters;
 
-/** Gives the event its current or next period. One that starts after `now` is planned, and delays nobody yet. */
-function createTrafficEvent({ periodsJson, ...row }, now) {
-  const period = periodsJson && JSON.parse(periodsJson).find(({ end }) => end === null || end > now);
+/** Gives the event its first period that lasts beyond `since`. One that starts after `now` is planned, and delays nobody yet. */
+function createTrafficEvent({ periodsJson, ...row }, now, since = now) {
+  const period = periodsJson && JSON.parse(periodsJson).find(({ end }) => end === null || end > since);
   const event = { ...row, ...period };
   const isPlanned = event.start > now;
   return { ...event, isPlanned, delaySeconds: isPlanned ? null : event.delaySeconds };
@@ -65,8 +65,9 @@ function isCloserMatch(match, otherMatch) {
 /**
  * The events within 1 km of `coordinates`, a line of `[lng, lat]` points, in driving order. An event that covers a
  * section counts with any of its points. `distanceMeters` is measured along the line from its start.
+ * A recurring event is given with its first period that lasts beyond `departAt`.
  */
-export function listTrafficEventsAlongLine({ database, clock }, coordinates) {
+export function listTrafficEventsAlongLine({ database, clock }, coordinates, departAt = clock.now()) {
   const now = clock.now().toISOString();
   const matchesById = new Map();
   for (const section of splitIntoSections(coordinates, CORRIDOR_WIDTH_METERS)) {
@@ -80,7 +81,7 @@ export function listTrafficEventsAlongLine({ database, clock }, coordinates) {
   }
   return [...matchesById.values()]
     .map(({ row, alongMeters }) => ({ ...row, polyline: undefined, distanceMeters: Math.round(alongMeters) }))
-    .map(row => createTrafficEvent(row, now))
+    .map(row => createTrafficEvent(row, now, departAt.toISOString()))
     .sort(compareByDistance);
 }
 

@@ -1,12 +1,10 @@
+import { roundToMinutes } from '../routing/routeOption.js';
 import { estimateWalk } from '../routing/transit/walkingEstimate.js';
 import { getDistanceMeters } from '../utils/geometry.js';
 import { findStreetRoute, listWalkingTimes } from './streetRoute.service.js';
 
 const MAX_SNAP_SHORTFALL_METERS = 100;
 const MAX_TARGET_COUNT = 100;
-
-// Timetables count in minutes, so the times of a journey add up only if its walks do too.
-const roundToMinutes = seconds => Math.round(seconds / 60) * 60;
 
 /** A street walk much shorter than the straight line has an end that the street data does not reach. */
 function coversWalk(streetWalk, from, to) {

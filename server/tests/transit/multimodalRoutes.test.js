@@ -53,6 +53,12 @@ describe('GET /routes with streets and a timetable', () => {
     );
   });
 
+  it('times a drive in whole minutes, so that the shown times add up', async () => {
+    const { items } = await planRoutes({ modes: 'car' });
+
+    expect(items[0].durationSeconds % 60).toBe(0);
+  });
+
   it('leaves out a walk of hours and says so', async () => {
     const { unavailableModes } = await planRoutes({ modes: 'car,walk' });
 

@@ -5,6 +5,7 @@ import { selectRecentLocations } from '../../store/slices/routesSlice';
 import { selectSettings } from '../../store/slices/settingsSlice';
 import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
+import RecentLocationRow from './RecentLocationRow';
 import SavedRouteRows from './SavedRouteRows';
 
 const MAX_RECENT_COUNT = 3;
@@ -30,13 +31,7 @@ export default function DestinationShortcuts({ onSelect }) {
             />
           )}
           {recentLocations.map(location => (
-            <ListRow
-              key={location.label}
-              icon="history"
-              tone="neutral"
-              title={location.label}
-              onPress={() => onSelect(location)}
-            />
+            <RecentLocationRow key={location.label} location={location} onSelect={onSelect} />
           ))}
         </RowGroup>
       )}

@@ -37,6 +37,7 @@ function StreetLegDetails({ leg }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance, formatDuration } = useFormatters();
+  const roadText = leg.mainRoadName && t('routes.detail.via', { road: leg.mainRoadName });
   return (
     <>
       <StepNote
@@ -46,7 +47,7 @@ function StreetLegDetails({ leg }) {
           formatDuration(leg.durationSeconds),
           formatDistance(leg.distanceMeters),
         )}
-        hint={leg.isEstimated ? t('routes.detail.estimated') : leg.mainRoadName}
+        hint={leg.isEstimated ? t('routes.detail.estimated') : roadText}
       />
       {leg.garageId && (
         <ActionButton

@@ -8,6 +8,8 @@ import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import LineBadge from './LineBadge';
 
+const HOUR_SECONDS = 3600;
+
 function StreetLegSummary({ leg, text, spokenText = text }) {
   const { t } = useTranslation();
   return (
@@ -23,6 +25,8 @@ export default function LegChain({ legs }) {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatNumber } = useFormatters();
   const [firstLeg] = legs;
+  const formatShortDuration = seconds =>
+    seconds < HOUR_SECONDS ? formatNumber(seconds / 60) : formatDuration(seconds);
 
   if (legs.length === 1 && firstLeg.mode !== 'transit') {
     const distance = formatDistance(firstLeg.distanceMeters);
@@ -41,7 +45,7 @@ export default function LegChain({ legs }) {
           ) : (
             <StreetLegSummary
               leg={leg}
-              text={formatNumber(leg.durationSeconds / 60)}
+              text={formatShortDuration(leg.durationSeconds)}
               spokenText={formatDuration(leg.durationSeconds)}
             />
           )}
@@ -53,6 +57,6 @@ export default function LegChain({ legs }) {
 
 const styles = StyleSheet.create({
   chain: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
-  streetLeg: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  streetLeg: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   text: { flexShrink: 1 },
 });

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { recentLocationsCleared, selectRecentLocations } from '../../store/slices/routesSlice';
 import ActionButton from '../common/ActionButton';
-import ListRow from '../common/ListRow';
 import RowGroup from '../common/RowGroup';
 import SectionTitle from '../common/SectionTitle';
+import RecentLocationRow from './RecentLocationRow';
 
 export default function RecentLocations({ onSelect }) {
   const { t } = useTranslation();
@@ -18,14 +18,7 @@ export default function RecentLocations({ onSelect }) {
       <SectionTitle>{t('routes.search.recent')}</SectionTitle>
       <RowGroup>
         {recentLocations.map(location => (
-          <ListRow
-            key={location.label}
-            icon="history"
-            tone="neutral"
-            title={location.label}
-            trailing={null}
-            onPress={() => onSelect(location)}
-          />
+          <RecentLocationRow key={location.label} location={location} onSelect={onSelect} />
         ))}
       </RowGroup>
       <ActionButton

@@ -14,11 +14,12 @@ import MapDetailLayout from '../../components/layout/MapDetailLayout';
 import NearbyCameras from '../../components/traffic/NearbyCameras';
 import TrafficEventMarker from '../../components/traffic/TrafficEventMarker';
 import useCachedQuery from '../../hooks/useCachedQuery';
+import useFocusedPolling from '../../hooks/useFocusedPolling';
 import useDistanceText from '../../hooks/useDistanceText';
 import useFormatters from '../../hooks/useFormatters';
 import useOpenMap from '../../hooks/useOpenMap';
 import usePlatform from '../../hooks/usePlatform';
-import { NATIONWIDE_TRAFFIC_CACHE_KEY, useTrafficPolling } from '../../hooks/useTrafficEvents';
+import { NATIONWIDE_TRAFFIC_CACHE_KEY, TRAFFIC_POLL_INTERVAL_MS } from '../../hooks/useTrafficEvents';
 import useTrafficEventTexts from '../../hooks/useTrafficEventTexts';
 import { trafficApi } from '../../services/trafficApi';
 import { selectStoredResponse } from '../../store/slices/responseCacheSlice';
@@ -28,7 +29,11 @@ import { decodeTrafficLine } from '../../utils/trafficFlow';
 
 /** Until its own request answers, the event comes from the stored list, so that it also opens offline. */
 function useTrafficEventQuery(eventId) {
-  const query = useCachedQuery(trafficApi.endpoints.getTrafficEvent, eventId, useTrafficPolling());
+  const query = useCachedQuery(
+    trafficApi.endpoints.getTrafficEvent,
+    eventId,
+    useFocusedPolling(TRAFFIC_POLL_INTERVAL_MS),
+  );
   const storedList = useSelector(state => selectStoredResponse(state, NATIONWIDE_TRAFFIC_CACHE_KEY));
   const listedEvent = storedList?.data.items.find(event => event.id === eventId);
   return !query.isCurrent && listedEvent

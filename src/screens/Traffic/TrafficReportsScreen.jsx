@@ -7,7 +7,8 @@ import DetailLayout from '../../components/layout/DetailLayout';
 import TrafficFeed from '../../components/traffic/TrafficFeed';
 import TrafficReportCard from '../../components/traffic/TrafficReportCard';
 import useCachedQuery from '../../hooks/useCachedQuery';
-import { useTrafficPolling } from '../../hooks/useTrafficEvents';
+import useFocusedPolling from '../../hooks/useFocusedPolling';
+import { TRAFFIC_POLL_INTERVAL_MS } from '../../hooks/useTrafficEvents';
 import { trafficReportApi } from '../../services/trafficReportApi';
 import { selectIsSignedIn } from '../../store/slices/sessionSlice';
 
@@ -15,7 +16,7 @@ export default function TrafficReportsScreen() {
   const { t } = useTranslation();
   const isSignedIn = useSelector(selectIsSignedIn);
   const query = useCachedQuery(trafficReportApi.endpoints.listTrafficReports, undefined, {
-    ...useTrafficPolling(),
+    ...useFocusedPolling(TRAFFIC_POLL_INTERVAL_MS),
     skip: !isSignedIn,
     refetchOnMountOrArgChange: true,
   });

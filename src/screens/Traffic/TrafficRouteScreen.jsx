@@ -47,7 +47,7 @@ export default function TrafficRouteScreen({ navigation }) {
     <DetailLayout title={t('traffic.route.title')} footer={footer}>
       <RowGroup>
         <RouteEndRow
-          icon="record-circle-outline"
+          icon="circle-slice-8"
           title={t('traffic.route.from')}
           location={from}
           onChange={setFrom}
