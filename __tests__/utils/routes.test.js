@@ -7,6 +7,7 @@ import {
   listTimelineSteps,
   simplifyOptionLines,
 } from '../../src/utils/routeOption';
+import { getEmptyPlanReason } from '../../src/utils/routePlan';
 import { PALACE, PARK_AND_RIDE_OPTION } from '../screens/Routes/routeFixtures';
 
 describe('listUpcomingDepartures', () => {
@@ -19,6 +20,19 @@ describe('listUpcomingDepartures', () => {
     const departures = listUpcomingDepartures([{ departAt: '2027-01-12T10:00:00Z' }], Date.parse(now));
 
     expect(departures.map(departure => departure.minutesLeft)).toEqual(expectedMinutes);
+  });
+});
+
+describe('getEmptyPlanReason', () => {
+  it.each([
+    ['outside_area', { car: 'outside_area', walk: 'too_far', combined: 'no_route' }],
+    ['no_data', { car: 'no_data', bike: 'too_far' }],
+    ['too_far', { walk: 'too_far' }],
+    ['no_route', { combined: 'no_route' }],
+  ])('answers %s for %j', (expectedReason, reasonsByMode) => {
+    const unavailableModes = Object.entries(reasonsByMode).map(([mode, reason]) => ({ mode, reason }));
+
+    expect(getEmptyPlanReason({ unavailableModes })).toBe(expectedReason);
   });
 });
 

@@ -14,7 +14,7 @@ export const MODE_ICONS = {
 };
 
 // If the modes fail for different reasons, the first of these says most about the request.
-const REASONS_BY_PRIORITY = ['no_route', 'too_close', 'too_far', 'outside_area', 'no_data'];
+const REASONS_BY_PRIORITY = ['no_route', 'too_close', 'outside_area', 'no_data', 'too_far'];
 const DATA_GAP_REASONS = ['no_route', 'outside_area', 'no_data'];
 
 export const formatPosition = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
@@ -27,9 +27,10 @@ export function getPlanCacheKey({ from, to, modes, departAt = 'now' }) {
   return ['routes', ...[from, to].map(roundPosition).map(formatPosition), modes.join(), departAt].join(' ');
 }
 
-/** Why a plan has no option at all. */
+/** Why a plan has no option at all. Most trips have no combined option, so its reason counts only on its own. */
 export function getEmptyPlanReason({ unavailableModes }) {
-  return REASONS_BY_PRIORITY.find(reason => unavailableModes.some(entry => entry.reason === reason));
+  const entries = unavailableModes.filter(({ mode }) => mode !== 'combined' || unavailableModes.length === 1);
+  return REASONS_BY_PRIORITY.find(reason => entries.some(entry => entry.reason === reason));
 }
 
 /** The missing modes worth a note beside other options. Most trips have no combined option, so that needs none. */
