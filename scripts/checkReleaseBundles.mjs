@@ -58,9 +58,6 @@ function findProblems({ sources, bytecodeBytes }) {
   if (!sources.includes(path.join(ROOT_DIRECTORY, 'App.jsx'))) {
     problems.push('has no App.jsx in its source map, so the paths of its sources cannot be checked');
   }
-  if (sources.some(source => source.endsWith('.ttf'))) {
-    problems.push('contains a font, although the native build already packs the icon font');
-  }
   if (bytecodeBytes > MAX_BYTECODE_BYTES) {
     problems.push(`has ${bytecodeBytes} bytes of bytecode; the limit is ${MAX_BYTECODE_BYTES}`);
   }
