@@ -2,6 +2,8 @@ import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 
 const MIN_COMPRESSED_BYTES = 1024;
+// Most results are far smaller than the default chunk of 16 KB, which each would allocate and retain.
+const GZIP_OPTIONS = { chunkSize: 2048 };
 
 /**
  * A serialised response that can be sent many times. It is compressed synchronously: for a typical size that costs
@@ -16,8 +18,7 @@ export class JsonPayload {
   }
 
   get gzipBody() {
-    // zlib returns a view of its 16 KB work buffer, which the copy releases.
-    this.#gzipBody ??= Buffer.from(gzipSync(this.body));
+    this.#gzipBody ??= gzipSync(this.body, GZIP_OPTIONS);
     return this.#gzipBody;
   }
 }
