@@ -42,7 +42,7 @@ export const SAMPLE_REMOTE_CONFIG = {
   privacyUrl: 'https://wegwart.example/datenschutz',
 };
 
-const getTestEmail = role => `${role.toLowerCase()}@wegwart.example`;
+export const getTestEmail = role => `${role.toLowerCase()}@wegwart.example`;
 
 export function listTestLogins() {
   return Object.keys(ACCOUNT_TEMPLATES).map(role => ({

@@ -1,4 +1,5 @@
 import { loadAccountSamples } from './accounts.js';
+import { loadCaseSamples } from './cases.js';
 import { loadChargerSamples } from './charger.js';
 import { loadFuelSamples } from './fuel.js';
 import { loadMemberSamples } from './member.js';
@@ -6,6 +7,7 @@ import { loadNetworkSamples } from './network.js';
 import { loadParkingSamples } from './parking.js';
 import { loadPartnerSamples } from './partner.js';
 import { loadTrafficSamples } from './traffic.js';
+import { loadTrafficReportSamples } from './trafficReports.js';
 
 export async function loadSamples(context) {
   await loadAccountSamples(context);
@@ -16,4 +18,6 @@ export async function loadSamples(context) {
   await loadParkingSamples(context);
   await loadPartnerSamples(context);
   await loadTrafficSamples(context);
+  await loadTrafficReportSamples(context);
+  loadCaseSamples(context);
 }
