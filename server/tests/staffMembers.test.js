@@ -50,6 +50,14 @@ describe('member administration', () => {
     expect(response.status).toBe(403);
   });
 
+  it('records no action for a save that changes nothing', async () => {
+    const member = createAccount('member');
+
+    const response = await patchMember(member.memberNumber, { hasTravelCover: false });
+
+    expect(response.body.staffActions).toEqual([]);
+  });
+
   it('renews a membership', async () => {
     const member = createAccount('expiredMember');
 

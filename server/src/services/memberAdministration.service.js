@@ -26,13 +26,11 @@ function changeMember(context, { memberId, staff }, applyChange) {
   return runInTransaction(database, () => {
     const { record, user } = getMemberParts(database, memberId);
     const targetId = record?.memberNumber ?? user.id;
-    insertStaffAction(database, {
-      ...applyChange({ record, user }),
-      staff,
-      targetType: 'member',
-      targetId,
-      createdAt: clock.now().toISOString(),
-    });
+    const staffAction = applyChange({ record, user });
+    if (staffAction) {
+      const createdAt = clock.now().toISOString();
+      insertStaffAction(database, { ...staffAction, staff, targetType: 'member', targetId, createdAt });
+    }
     return getMemberDetail(context, targetId);
   });
 }
@@ -75,7 +73,7 @@ export function changeMembership(context, target, { memberNumber, ...changes }) 
     }
     const changedNames = Object.keys(changes).filter(name => changed[name] !== stored[name]);
     const detail = JSON.stringify(Object.fromEntries(changedNames.map(name => [name, changed[name]])));
-    return { action: 'membershipChanged', detail };
+    return record && changedNames.length === 0 ? null : { action: 'membershipChanged', detail };
   });
 }
 
