@@ -64,7 +64,7 @@ export default function DataStatusPage() {
       title={t('console.data.title')}
       subtitle={t('console.data.subtitle')}
       action={
-        <ActionButton icon={RotateCw} isBusy={query.isFetching} onClick={query.refetch}>
+        <ActionButton icon={RotateCw} isDisabled={query.isFetching} onClick={query.refetch}>
           {t('common.reload')}
         </ActionButton>
       }

@@ -39,20 +39,8 @@ export default function PriceReportsPage() {
           value={filters.query}
           onChange={text => setFilter('query', text)}
         />
-        <FilterSelect
-          label={t('console.fields.status')}
-          value={filters.status}
-          onChange={status => setFilter('status', status)}
-          values={STATUSES}
-          keyPrefix="console.prices.statuses"
-        />
-        <FilterSelect
-          label={t('console.fields.fuel')}
-          value={filters.fuel}
-          onChange={fuel => setFilter('fuel', fuel)}
-          values={REPORTABLE_FUEL_TYPES}
-          keyPrefix="common.fuelTypes"
-        />
+        <FilterSelect queue={queue} name="status" values={STATUSES} keyPrefix="console.prices.statuses" />
+        <FilterSelect queue={queue} name="fuel" values={REPORTABLE_FUEL_TYPES} keyPrefix="common.fuelTypes" />
         <CheckboxField
           label={t('console.prices.outliersOnly')}
           checked={filters.isOutlier}
@@ -64,7 +52,7 @@ export default function PriceReportsPage() {
         {reports => (
           <PriceReportTable
             reports={reports}
-            isBusy={isRunning}
+            isDisabled={isRunning}
             onPublish={report => runAction(publishReport(report.id), t('console.actions.publish'))}
             onDelete={setReportToDelete}
           />

@@ -39,7 +39,7 @@ export default function SignInPage() {
           <FormField name="email" type="email" autoComplete="username" autoFocus />
           <FormField name="password" type="password" autoComplete="current-password" />
           <AlertBanner>{errorText}</AlertBanner>
-          <ActionButton type="submit" variant="primary" isBusy={isSubmitting}>
+          <ActionButton type="submit" variant="primary" isDisabled={isSubmitting}>
             {t('common.signIn')}
           </ActionButton>
         </form>

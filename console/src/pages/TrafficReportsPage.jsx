@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { TRAFFIC_REPORT_ICONS } from '../../../src/utils/trafficReport';
 import AlertBanner from '../components/common/AlertBanner';
 import ConfirmationDialog from '../components/form/ConfirmationDialog';
 import FilterSelect from '../components/form/FilterSelect';
@@ -13,13 +14,12 @@ import { moderationApi } from '../services/moderationApi';
 import { QUEUE_POLLING } from '../utils/polling';
 
 const STATUSES = ['open', 'sent', 'received', 'closed', 'deleted'];
-const TYPES = ['jam', 'damage', 'signage', 'other'];
+const TYPES = Object.keys(TRAFFIC_REPORT_ICONS);
 
 export default function TrafficReportsPage() {
   const { t } = useTranslation();
   const queue = useQueueFilters({ status: 'open', type: '' });
-  const { filters, setFilter, params } = queue;
-  const query = moderationApi.useListTrafficQueueQuery(params, {
+  const query = moderationApi.useListTrafficQueueQuery(queue.params, {
     ...QUEUE_POLLING,
     refetchOnMountOrArgChange: true,
   });
@@ -34,20 +34,8 @@ export default function TrafficReportsPage() {
   return (
     <PageLayout title={t('console.traffic.title')} subtitle={t('console.traffic.subtitle')}>
       <div className="flex flex-wrap items-center gap-5">
-        <FilterSelect
-          label={t('console.fields.status')}
-          value={filters.status}
-          onChange={status => setFilter('status', status)}
-          values={STATUSES}
-          keyPrefix="console.traffic.statuses"
-        />
-        <FilterSelect
-          label={t('console.fields.type')}
-          value={filters.type}
-          onChange={type => setFilter('type', type)}
-          values={TYPES}
-          keyPrefix="traffic.reportTypes"
-        />
+        <FilterSelect queue={queue} name="status" values={STATUSES} keyPrefix="console.traffic.statuses" />
+        <FilterSelect queue={queue} name="type" values={TYPES} keyPrefix="traffic.reportTypes" />
       </div>
       <AlertBanner>{errorText}</AlertBanner>
       <PagedQueue query={query} queue={queue}>
@@ -57,7 +45,7 @@ export default function TrafficReportsPage() {
               <TrafficReportItem
                 key={report.id}
                 report={report}
-                isBusy={isRunning}
+                isDisabled={isRunning}
                 onReceive={() => markReceived(report.id)}
                 onOpenDialog={name => setDialog({ name, report })}
               />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../../src/utils/text';
 import CaseRowHeading from '../cases/CaseRowHeading';
 import ListLink from '../common/ListLink';
 import AbroadTags from './AbroadTags';
@@ -14,7 +15,7 @@ export default function AbroadRow({ assistanceCase }) {
       <p className="truncate">
         {t(`abroad.situations.${situation}`)} · <CountryName countryCode={country} />
       </p>
-      <p className="secondary-text truncate">{[reference, lastMessage?.text].filter(Boolean).join(' · ')}</p>
+      <p className="secondary-text truncate">{joinDetails(reference, lastMessage?.text)}</p>
       <AbroadTags abroadCase={assistanceCase} />
     </ListLink>
   );

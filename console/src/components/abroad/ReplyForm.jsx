@@ -45,7 +45,7 @@ export default function ReplyForm({ caseId }) {
       <AlertBanner>{error && getErrorText(t, error, 'console')}</AlertBanner>
       <div className="flex items-center justify-between gap-2">
         <p className="secondary-text">{t('console.abroad.sendHint')}</p>
-        <ActionButton variant="primary" icon={SendHorizontal} isBusy={!canSend} onClick={sendDraft}>
+        <ActionButton variant="primary" icon={SendHorizontal} isDisabled={!canSend} onClick={sendDraft}>
           {t('console.abroad.send')}
         </ActionButton>
       </div>

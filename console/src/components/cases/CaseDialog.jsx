@@ -3,6 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../../../src/hooks/useFormatters';
 import { isOpenCase } from '../../../../src/utils/assistanceCase';
+import { joinDetails } from '../../../../src/utils/text';
 import ActionButton from '../common/ActionButton';
 import AlertBanner from '../common/AlertBanner';
 import FormDialog from '../form/FormDialog';
@@ -38,7 +39,7 @@ export default function CaseDialog({ assistanceCase, form, onSubmit, children, .
       {version !== expectedVersion && (
         <AlertBanner tone="warning" action={isOpenCase(assistanceCase) && acknowledgeButton}>
           <p>{t('console.cases.changedMeanwhile')}</p>
-          <p className="line-clamp-4 font-normal">{summaryParts.filter(Boolean).join(' · ')}</p>
+          <p className="line-clamp-4 font-normal">{joinDetails(...summaryParts)}</p>
         </AlertBanner>
       )}
     </FormDialog>

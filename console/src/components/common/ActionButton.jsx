@@ -5,11 +5,11 @@ const VARIANT_CLASSES = {
   destructive: 'bg-error text-surface',
 };
 
-/** While `isBusy` it ignores clicks but keeps the keyboard focus, which `disabled` would drop. */
+/** While `isDisabled` it ignores clicks but keeps the keyboard focus, which `disabled` would drop. */
 export default function ActionButton({
   variant = 'secondary',
   icon: Icon,
-  isBusy,
+  isDisabled,
   onClick,
   children,
   ...props
@@ -17,8 +17,8 @@ export default function ActionButton({
   return (
     <button
       type="button"
-      aria-disabled={isBusy || undefined}
-      onClick={isBusy ? event => event.preventDefault() : onClick}
+      aria-disabled={isDisabled || undefined}
+      onClick={isDisabled ? event => event.preventDefault() : onClick}
       className={`inline-flex min-h-9 shrink-0 items-center justify-center gap-2 rounded-lg font-medium whitespace-nowrap hover:opacity-90 active:opacity-75 disabled:opacity-50 aria-disabled:opacity-50 ${children ? 'px-3' : 'w-9'} ${VARIANT_CLASSES[variant]}`}
       title={props['aria-label']}
       {...props}

@@ -29,7 +29,7 @@ export default function QueryContent({ query, children }) {
   const { formatDateTime } = useFormatters();
   const { currentData, error, isFetching, fulfilledTimeStamp, refetch } = query;
   const retryButton = (
-    <ActionButton icon={RotateCw} isBusy={isFetching} onClick={refetch}>
+    <ActionButton icon={RotateCw} isDisabled={isFetching} onClick={refetch}>
       {t('common.retry')}
     </ActionButton>
   );

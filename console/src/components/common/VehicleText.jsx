@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getVehicleName } from '../../../../src/utils/vehicle';
+import { joinDetails } from '../../../../src/utils/text';
 
 export default function VehicleText({ vehicle }) {
   const { t } = useTranslation();
@@ -8,7 +9,7 @@ export default function VehicleText({ vehicle }) {
   return (
     <span className="flex flex-wrap items-baseline gap-x-2">
       <span className="rounded border border-outline px-1.5 font-bold tracking-wide">{plate}</span>
-      {details.filter(Boolean).join(' · ')}
+      {joinDetails(...details)}
     </span>
   );
 }

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../../../src/utils/text';
 import CaseRowHeading from '../cases/CaseRowHeading';
 import CaseStateTag from '../cases/CaseStateTag';
 import ListLink from '../common/ListLink';
@@ -17,7 +18,7 @@ export default function BreakdownRow({ assistanceCase }) {
         {locationDescription || address || serializeCoordinates(assistanceCase)}
       </p>
       <p className="secondary-text truncate">
-        {[reference, vehicle.plate, assistanceCase.dispatcherName].filter(Boolean).join(' · ')}
+        {joinDetails(reference, vehicle.plate, assistanceCase.dispatcherName)}
       </p>
       <div className="flex flex-wrap gap-1.5">
         <CaseStateTag state={assistanceCase.state} />

@@ -42,7 +42,7 @@ export default function DispatchActions({ breakdownCase, action }) {
           <ActionButton
             variant="primary"
             icon={nextStep.icon}
-            isBusy={action.isRunning}
+            isDisabled={action.isRunning}
             onClick={startNextStep}
           >
             {t(`console.dispatch.steps.${nextStep.state}`)}

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import TranslatedOptions from './TranslatedOptions';
 
-export default function FilterSelect({ label, value, onChange, values, keyPrefix }) {
+/** Sets the filter `name` of `queue`, a result of useQueueFilters. */
+export default function FilterSelect({ queue: { filters, setFilter }, name, values, keyPrefix }) {
   const { t } = useTranslation();
   return (
     <label className="flex items-center gap-2 font-medium">
-      {label}
+      {t(`console.fields.${name}`)}
       <select
         className="form-control w-auto font-normal"
-        value={value}
-        onChange={event => onChange(event.target.value)}
+        value={filters[name]}
+        onChange={event => setFilter(name, event.target.value)}
       >
         <option value="">{t('console.all')}</option>
         <TranslatedOptions values={values} keyPrefix={keyPrefix} />

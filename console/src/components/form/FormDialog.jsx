@@ -81,7 +81,7 @@ export default function FormDialog({
             <ActionButton
               type="submit"
               variant={isDestructive ? 'destructive' : 'primary'}
-              isBusy={isSubmitting}
+              isDisabled={isSubmitting}
             >
               {submitLabel ?? t('common.save')}
             </ActionButton>

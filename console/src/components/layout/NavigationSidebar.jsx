@@ -49,7 +49,12 @@ export default function NavigationSidebar({ profile, workload, connectionStatus 
         />
         <hr className="m-3 border-on-header/20" />
         <SidebarLink to="/price-reports" icon={Fuel} label={t('console.prices.title')} />
-        <SidebarLink to="/traffic-reports" icon={TrafficCone} label={t('console.traffic.title')} />
+        <SidebarLink
+          to="/traffic-reports"
+          icon={TrafficCone}
+          label={t('console.traffic.title')}
+          count={workload.newTrafficReportCount}
+        />
         <SidebarLink to="/members" icon={Users} label={t('console.members.title')} />
         <hr className="m-3 border-on-header/20" />
         <SidebarLink to="/config" icon={Settings} label={t('console.config.title')} />

@@ -2,6 +2,7 @@ import { SearchX } from 'lucide-react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import useDebouncedValue from '../../../../src/hooks/useDebouncedValue';
+import { joinDetails } from '../../../../src/utils/text';
 import EmptyView from '../common/EmptyView';
 import ListLink from '../common/ListLink';
 import QueryContent from '../common/QueryContent';
@@ -24,7 +25,7 @@ function MemberResults({ searchText, basePath }) {
                   <span className="truncate font-bold">{displayName}</span>
                   <MembershipTag membership={membership} />
                 </div>
-                <p className="secondary-text truncate">{[memberNumber, email].filter(Boolean).join(' · ')}</p>
+                <p className="secondary-text truncate">{joinDetails(memberNumber, email)}</p>
               </ListLink>
             ))}
           </ul>

@@ -41,13 +41,13 @@ export default function PagedQueue({ query, queue: { params, setPage }, children
           <ActionButton
             icon={ChevronLeft}
             aria-label={t('console.queue.previous')}
-            isBusy={page === 1}
+            isDisabled={page === 1}
             onClick={() => setPage(page - 1)}
           />
           <ActionButton
             icon={ChevronRight}
             aria-label={t('console.queue.next')}
-            isBusy={page >= pageCount}
+            isDisabled={page >= pageCount}
             onClick={() => setPage(page + 1)}
           />
         </div>

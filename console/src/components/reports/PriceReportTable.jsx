@@ -1,15 +1,16 @@
-import { Check, Trash2 } from 'lucide-react';
+import { Check } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../../../src/hooks/useFormatters';
 import { getPriceUnitKey } from '../../../../src/utils/fuelPrice';
 import ActionButton from '../common/ActionButton';
 import StatusTag from '../common/StatusTag';
+import DeleteReportButton from './DeleteReportButton';
 import ReporterText from './ReporterText';
 
 const STATUS_TONES = { pending: 'warning', published: 'success', deleted: 'neutral' };
 const COLUMNS = ['station', 'price', 'median', 'reporter', 'status', 'actions'];
 
-function PriceReportRow({ report, isBusy, onPublish, onDelete }) {
+function PriceReportRow({ report, isDisabled, onPublish, onDelete }) {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormatters();
   const { fuelType, priceEur, localMedianEur, deviationPercent, isOutlier, status, publishAt, staffActions } =
@@ -54,18 +55,11 @@ function PriceReportRow({ report, isBusy, onPublish, onDelete }) {
       <td>
         <div className="flex justify-end gap-2">
           {status === 'pending' && (
-            <ActionButton icon={Check} isBusy={isBusy} onClick={() => onPublish(report)}>
+            <ActionButton icon={Check} isDisabled={isDisabled} onClick={() => onPublish(report)}>
               {t('console.queue.publish')}
             </ActionButton>
           )}
-          {status !== 'deleted' && (
-            <ActionButton
-              variant="danger"
-              icon={Trash2}
-              aria-label={t('common.delete')}
-              onClick={() => onDelete(report)}
-            />
-          )}
+          <DeleteReportButton report={report} onClick={() => onDelete(report)} />
         </div>
       </td>
     </tr>

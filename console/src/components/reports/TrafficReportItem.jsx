@@ -1,15 +1,16 @@
-import { Check, CheckCheck, Megaphone, Trash2 } from 'lucide-react';
+import { Check, CheckCheck, Megaphone } from 'lucide-react';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../common/ActionButton';
 import CoordinatesText from '../common/CoordinatesText';
 import StaffActionList from '../common/StaffActionList';
 import StatusTag from '../common/StatusTag';
+import DeleteReportButton from './DeleteReportButton';
 import ReporterText from './ReporterText';
 import ReportPhoto from './ReportPhoto';
 
 const STATUS_TONES = { sent: 'warning', received: 'primary', closed: 'success', deleted: 'neutral' };
 
-export default function TrafficReportItem({ report, isBusy, onReceive, onOpenDialog }) {
+export default function TrafficReportItem({ report, isDisabled, onReceive, onOpenDialog }) {
   const { t } = useTranslation();
   const { type, reference, status, eventId, text, photoUri, staffActions } = report;
   const isOpen = status === 'sent' || status === 'received';
@@ -29,7 +30,7 @@ export default function TrafficReportItem({ report, isBusy, onReceive, onOpenDia
         <p className="whitespace-pre-line">{text || t('console.traffic.noText')}</p>
         <div className="flex flex-wrap gap-2 pt-1">
           {status === 'sent' && (
-            <ActionButton icon={Check} isBusy={isBusy} onClick={onReceive}>
+            <ActionButton icon={Check} isDisabled={isDisabled} onClick={onReceive}>
               {t('console.traffic.receive')}
             </ActionButton>
           )}
@@ -43,14 +44,7 @@ export default function TrafficReportItem({ report, isBusy, onReceive, onOpenDia
               {t('console.traffic.close')}
             </ActionButton>
           )}
-          {status !== 'deleted' && (
-            <ActionButton
-              variant="danger"
-              icon={Trash2}
-              aria-label={t('common.delete')}
-              onClick={() => onOpenDialog('delete')}
-            />
-          )}
+          <DeleteReportButton report={report} onClick={() => onOpenDialog('delete')} />
         </div>
       </div>
       <div className="w-56 shrink-0 space-y-2">
