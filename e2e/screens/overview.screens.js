@@ -17,8 +17,11 @@ captureFlow('overview of a member', async ({ page, t, open, capture }) => {
   await page.getByRole('button', { name: /Zur Arbeit \d+\smin/ }).waitFor();
   await capture('overview-member');
 
-  await page.getByRole('button', { name: t('overview.shortcuts.zones') }).scrollIntoViewIfNeeded();
+  await page.getByText(t('account.favourites.title')).evaluate(title => title.scrollIntoView());
   await capture('overview-favourites');
+
+  await page.getByRole('button', { name: t('overview.shortcuts.zones') }).scrollIntoViewIfNeeded();
+  await capture('overview-shortcuts');
 });
 
 captureFlow('overview for an electric car', async ({ page, open, capture }) => {

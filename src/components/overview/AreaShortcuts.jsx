@@ -9,7 +9,7 @@ import SectionTitle from '../common/SectionTitle';
 import SurfaceCard from '../common/SurfaceCard';
 import ThemedText from '../common/ThemedText';
 
-const MIN_SHORTCUT_WIDTH = 88;
+const MIN_SHORTCUT_WIDTH = 84;
 
 /** Each opens either a screen or a map layer. */
 const SHORTCUTS = [

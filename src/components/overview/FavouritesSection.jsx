@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import useOpenFavourite from '../../hooks/useOpenFavourite';
 import { TARGET_ICONS } from '../../utils/favourites';
@@ -15,13 +15,15 @@ import FavouriteFigure from './FavouriteFigure';
 
 // Each route among them costs a route search.
 const MAX_TILE_COUNT = 8;
+const MIN_TILE_WIDTH = 120;
 
 function FavouriteTile({ favourite }) {
   const { t } = useTranslation();
   const openFavourite = useOpenFavourite();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const { targetType, name } = favourite;
   return (
-    <SurfaceCard onPress={() => openFavourite(favourite)} style={styles.tile}>
+    <SurfaceCard onPress={() => openFavourite(favourite)} style={[styles.tile, { minWidth }]}>
       <View style={styles.heading}>
         <ThemedIcon name={TARGET_ICONS[targetType]} size={15} color="onSurfaceVariant" />
         <ThemedText variant="secondary" color="onSurfaceVariant" numberOfLines={2} style={styles.name}>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../config/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { LARGE_FONT_SCALE, SPACING } from '../../config/theme';
 import useNow from '../../hooks/useNow';
 import useProfile from '../../hooks/useProfile';
 import { getDayPeriod, getFirstName } from '../../utils/overview';
@@ -16,6 +16,8 @@ export default function GreetingRow({ origin, localityName }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: profile } = useProfile();
+  // At a large font scale, a greeting of three lines would push the help button off the first screen.
+  const variant = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? 'screenTitle' : 'tabTitle';
   const greeting = t(`overview.greetings.${getDayPeriod(new Date(useNow()).getHours())}`);
   const firstName = profile && getFirstName(profile.displayName);
   const source = origin?.source ?? 'none';
@@ -30,7 +32,7 @@ export default function GreetingRow({ origin, localityName }) {
             {source === 'current' ? (localityName ?? sourceText) : joinDetails(sourceText, localityName)}
           </ThemedText>
         </View>
-        <ThemedText role="heading" variant="tabTitle" color="onHeader">
+        <ThemedText role="heading" variant={variant} color="onHeader">
           {firstName ? `${greeting}, ${firstName}` : greeting}
         </ThemedText>
       </View>
