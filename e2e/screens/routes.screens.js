@@ -15,7 +15,10 @@ captureFlow('route planning', async ({ page, t, open, capture }) => {
   await searchDestination({ page, t }, 'Schönbrunn');
   await capture('routes-search');
   await pressButton(page, 'Schönbrunn');
-  await page.getByText(t('routes.option.fastest')).waitFor();
+  await page
+    .getByRole('button', { name: /U3.*U4/ })
+    .first()
+    .waitFor();
   await capture('routes-options');
   await pressButton(page, /U3.*U4/);
   await capture('routes-detail-transit');
@@ -30,7 +33,7 @@ captureFlow('long route', async ({ page, t, open, capture }) => {
   await open({ path: 'routes' });
   await searchDestination({ page, t }, 'Graz');
   await pressButton(page, 'Graz');
-  await page.getByText(t('routes.option.fastest')).waitFor();
+  await page.getByRole('button', { name: 'A2' }).first().waitFor();
   await capture('routes-options-long');
   await pressButton(page, 'A2');
   await capture('routes-detail-car');

@@ -101,12 +101,17 @@ schemas:
         items: { type: string, enum: [locality, fuelStation, charger, garage, trafficEvents, partners] }
   CarRouteInfo:
     type: object
-    required: [trafficEvents, fuelStations, parking]
+    required: [trafficEvents, delaySeconds, fuelStations, parking]
     properties:
       trafficEvents:
         type: array
         description: Events within 1 km of the route that are in effect during the drive, in driving order.
         items: { $ref: '#/components/schemas/TrafficEvent' }
+      delaySeconds:
+        type: number
+        description: >-
+          The sum of the reported delays on the route's own road and direction, which `parking` adds to the arrival time.
+          It is 0 for a departure more than an hour ahead.
       fuelStations:
         type: array
         description: The cheapest three within 1 km of the route that have a fresh price and are open when the car passes.

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { describeCarRoute } from '../src/services/carRouteInfo.service.js';
-import { importTrafficRecords } from './support/datex.js';
+import { createLineLocation, createPointLocation, importTrafficRecords } from './support/datex.js';
 import { importFeed } from './support/fuelFixtures.js';
 import { createTestContext } from './support/testContext.js';
 import { DISTRICT, importZoneFeatures } from './support/zones.js';
@@ -15,6 +15,9 @@ const ONE_HOUR_ROUTE = {
   distanceMeters: 6800,
   durationSeconds: 3600,
 };
+
+const DELAY = '<impact><delays><delayTimeValue>1800</delayTimeValue></delays></impact>';
+const ROUTE_MIDPOINT = createPointLocation(48.205, 16.355);
 
 /** `viennaTime` is the departure on Tuesday, 12 January 2027. */
 function describeDrive({ context }, viennaTime) {
@@ -68,5 +71,41 @@ describe('car route info', () => {
     const response = await api.get('/car-route-info?from=48.2,16.4&to=48.21,16.31').expect(503);
 
     expect(response.body.code).toBe('routing_unavailable');
+  });
+});
+
+describe('traffic delay', () => {
+  async function createDelayContext({ location = ROUTE_MIDPOINT, now }) {
+    const server = await createTestContext({ now });
+    await importTrafficRecords(server, [{ id: 'jam', location, detail: DELAY }]);
+    return server;
+  }
+
+  it.each([
+    ['a point on the route', ROUTE_MIDPOINT, 1800],
+    ['a line in the driving direction', createLineLocation('48.2 16.4 48.205 16.355'), 1800],
+    ['a line in the opposite direction', createLineLocation('48.205 16.355 48.2 16.4'), 0],
+    ['a line that crosses the route', createLineLocation('48.2 16.355 48.205 16.355 48.21 16.355'), 0],
+    ['a point 500 m beside the route', createPointLocation(48.2095, 16.355), 0],
+  ])('of %s', async (title, location, expectedSeconds) => {
+    const server = await createDelayContext({ location });
+
+    expect(describeDrive(server, '10:00')).toMatchObject({
+      trafficEvents: [{ id: 'jam' }],
+      delaySeconds: expectedSeconds,
+    });
+  });
+
+  it('is 0 for a departure more than an hour ahead', async () => {
+    const server = await createDelayContext({ now: '2027-01-12T10:00:00+01:00' });
+
+    expect(describeDrive(server, '11:05').delaySeconds).toBe(0);
+  });
+
+  it('moves an arrival at 21:45 past the end of the parking fee at 22:00', async () => {
+    const server = await createDelayContext({ now: '2027-01-12T20:45:00+01:00' });
+    await importZoneFeatures(server, [DISTRICT]);
+
+    expect(describeDrive(server, '20:45').parking.status).toBe('free');
   });
 });

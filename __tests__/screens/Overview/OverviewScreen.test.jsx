@@ -4,7 +4,7 @@ import { OCTAVIA } from '../../support/accounts';
 import { changeDevice, pressControl, renderApp, restartApp, startApp } from '../../support/renderApp';
 import { createTestEnvironment } from '../../support/testEnvironment';
 import { CAR_OPTION, SAVED_ROUTE } from '../Routes/routeFixtures';
-import { OVERVIEW, STATION } from './overviewFixtures';
+import { CAR_ROUTE_INFO, OVERVIEW, STATION } from './overviewFixtures';
 
 const NO_PERMISSION = { permissions: { location: 'denied' } };
 const LAST_KNOWN_STATE = { location: { lastKnownPosition: OVERVIEW.position } };
@@ -19,6 +19,7 @@ function renderOverview({ overview, responses, ...options } = {}) {
 }
 
 const findButton = name => screen.findByRole('button', { name });
+const pullToRefresh = () => act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
 
 describe('cards', () => {
   it('shows the cheapest fuel with its distance and its saving', async () => {
@@ -56,7 +57,7 @@ describe('cards', () => {
     await screen.findByText('Wien, Landstraße');
     api.setResponse('GET /overview', { ...OVERVIEW, trafficEvents: [] });
 
-    await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await pullToRefresh();
 
     expect(await screen.findByText('No traffic reports in this area')).toBeOnTheScreen();
   });
@@ -83,7 +84,7 @@ describe('cards', () => {
   });
 });
 
-it('shows favourites of all five types with their current figure', async () => {
+function renderFavourites() {
   const { garage, charger, partners } = OVERVIEW;
   const summaries = { station: { ...STATION, name: 'Alpin' }, garage, charger, partner: partners[0] };
   const items = Object.entries(summaries).map(([targetType, summary]) => ({
@@ -97,7 +98,7 @@ it('shows favourites of all five types with their current figure', async () => {
       targetId,
     }),
   );
-  await renderApp({
+  return renderApp({
     role: 'member',
     device: NO_PERMISSION,
     storedState: { favourites: { entries } },
@@ -105,14 +106,40 @@ it('shows favourites of all five types with their current figure', async () => {
       'POST /favourites/summaries': { items },
       'GET /me/routes': { items: [SAVED_ROUTE] },
       'GET /routes': { items: [CAR_OPTION], unavailableModes: [] },
+      'GET /car-route-info': CAR_ROUTE_INFO,
     },
   });
+}
 
-  expect(await findButton('Alpin')).toHaveTextContent(/1.479/);
-  expect(await findButton(/Garage Stadtpark/)).toHaveTextContent(/2,90 €\/h/);
-  expect(await findButton(/Donaustrom/)).toHaveTextContent(/50\skW/);
-  expect(await findButton(/Reifen Huber/)).toHaveTextContent(/10 % auf Service/);
-  expect(await findButton(/27\smin/)).toHaveTextContent(/To the palace/);
+describe('favourites', () => {
+  it('shows all five types with their current figure', async () => {
+    await renderFavourites();
+
+    expect(await findButton('Alpin')).toHaveTextContent(/1.479/);
+    expect(await findButton(/Garage Stadtpark/)).toHaveTextContent(/2,90 €\/h/);
+    expect(await findButton(/Donaustrom/)).toHaveTextContent(/50\skW/);
+    expect(await findButton(/Reifen Huber/)).toHaveTextContent(/10 % auf Service/);
+    expect(await findButton(/27\smin/)).toHaveTextContent(/To the palace/);
+  });
+
+  it('shows the traffic delay of a car route', async () => {
+    await renderFavourites();
+
+    expect(await findButton(/\+14\smin traffic/)).toHaveTextContent(/To the palace/);
+  });
+
+  it('renews the travel time on pull to refresh', async () => {
+    const { api } = await renderFavourites();
+    await findButton(/27\smin/);
+    api.setResponse('GET /routes', {
+      items: [{ ...CAR_OPTION, durationSeconds: 1860 }],
+      unavailableModes: [],
+    });
+
+    await pullToRefresh();
+
+    expect(await findButton(/31\smin/)).toBeOnTheScreen();
+  });
 });
 
 describe('position', () => {

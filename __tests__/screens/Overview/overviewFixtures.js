@@ -1,5 +1,5 @@
 import { createStation } from '../../support/fuelStations';
-import { CHARGER, GARAGE } from '../../support/parkingFixtures';
+import { CHARGER, createFeeAnswer, GARAGE } from '../../support/parkingFixtures';
 import { createTrafficEvent } from '../../support/trafficFixtures';
 import { TYRE_SHOP } from '../Partners/partnerFixtures';
 
@@ -24,4 +24,11 @@ export const OVERVIEW = {
   trafficEvents: [createTrafficEvent({ delaySeconds: 840, distanceMeters: 2400 })],
   partners: [{ ...TYRE_SHOP, distanceMeters: 90, openingState: OPEN_STATE }],
   failedFields: [],
+};
+
+export const CAR_ROUTE_INFO = {
+  trafficEvents: OVERVIEW.trafficEvents,
+  delaySeconds: 840,
+  fuelStations: [{ ...STATION, alongMeters: 3200 }],
+  parking: { ...createFeeAnswer(), nearestGarage: { ...OVERVIEW.garage, distanceMeters: 200 } },
 };

@@ -1,14 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { createFeeAnswer } from '../../support/parkingFixtures';
 import { pressControl, renderApp } from '../../support/renderApp';
-import { OVERVIEW, STATION } from '../Overview/overviewFixtures';
+import { CAR_ROUTE_INFO } from '../Overview/overviewFixtures';
 import { CAR_OPTION, PALACE, ROUTE_RESPONSES } from './routeFixtures';
-
-const CAR_ROUTE_INFO = {
-  trafficEvents: OVERVIEW.trafficEvents,
-  fuelStations: [{ ...STATION, alongMeters: 3200 }],
-  parking: { ...createFeeAnswer(), nearestGarage: { ...OVERVIEW.garage, distanceMeters: 200 } },
-};
 
 async function planRouteHome() {
   const environment = await renderApp({
@@ -17,7 +10,7 @@ async function planRouteHome() {
     storedState: { settings: { homeLocation: PALACE, preferredFuel: 'super95' } },
   });
   await pressControl(/Go home/);
-  await screen.findByText('1 report');
+  await screen.findByText(/\+14\smin traffic/);
   return environment;
 }
 

@@ -1,23 +1,9 @@
-import { projectOntoSection, splitIntoSections } from '../utils/routeCorridor.js';
+import { projectOntoRoute, splitIntoSections } from '../utils/routeCorridor.js';
 import { compareByPriceThenDistance, formatCandidate, isPriceFresh } from './fuelRanking.service.js';
 import { getFuelSnapshot } from './fuelSnapshot.service.js';
 
 const CORRIDOR_WIDTH_METERS = 1000;
 const RESULT_LENGTH = 3;
-
-function isInBounds({ lat, lng }, { west, south, east, north }) {
-  return lat >= south && lat <= north && lng >= west && lng <= east;
-}
-
-/** The `{ offsetMeters, alongMeters }` of the route's nearest point, or undefined outside the corridor. */
-function projectOntoRoute(sections, station) {
-  const [nearest] = sections
-    .filter(section => isInBounds(station, section.bounds))
-    .map(section => projectOntoSection(section, [station.lng, station.lat]))
-    .filter(projection => projection.offsetMeters <= CORRIDOR_WIDTH_METERS)
-    .sort((first, second) => first.offsetMeters - second.offsetMeters);
-  return nearest;
-}
 
 /**
  * The three cheapest stations within 1 km of a route that have a fresh price and are open when the car passes,
@@ -36,7 +22,8 @@ export function listCheapestAlongRoute(context, { route, fuelType, departAt = co
     if (results.length >= RESULT_LENGTH && price.priceEur > results.at(-1).price.priceEur) {
       break;
     }
-    const projection = isPriceFresh(price, context.clock.now()) && projectOntoRoute(sections, station);
+    const projection =
+      isPriceFresh(price, context.clock.now()) && projectOntoRoute(sections, [station.lng, station.lat]);
     if (projection) {
       const passAt = new Date(departAt.getTime() + projection.alongMeters * msPerMeter);
       const result = formatCandidate(

@@ -13,7 +13,7 @@ export function splitIntoSections(coordinates, widthMeters) {
     const ruler = new CheapRuler((south + north) / 2, 'meters');
     const box = ruler.bufferBBox([west, south, east, north], widthMeters);
     const bounds = { west: box[0], south: box[1], east: box[2], north: box[3] };
-    sections.push({ line, ruler, startMeters, bounds });
+    sections.push({ line, ruler, startMeters, widthMeters, bounds });
     startMeters += ruler.lineDistance(line);
   }
   return sections;
@@ -26,4 +26,18 @@ export function projectOntoSection({ line, ruler, startMeters }, point) {
     offsetMeters: ruler.distance(point, nearestPoint),
     alongMeters: startMeters + ruler.lineDistance([...line.slice(0, index + 1), nearestPoint]),
   };
+}
+
+function isInBounds([lng, lat], { west, south, east, north }) {
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+/** The `{ offsetMeters, alongMeters }` of the route's point nearest to `point`, or undefined outside the corridor. */
+export function projectOntoRoute(sections, point) {
+  const [nearest] = sections
+    .filter(section => isInBounds(point, section.bounds))
+    .map(section => projectOntoSection(section, point))
+    .filter(projection => projection.offsetMeters <= sections[0].widthMeters)
+    .sort((first, second) => first.offsetMeters - second.offsetMeters);
+  return nearest;
 }

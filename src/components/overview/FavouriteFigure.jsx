@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import useCarRouteInfo from '../../hooks/useCarRouteInfo';
 import useChargerTexts from '../../hooks/useChargerTexts';
 import useFormatters from '../../hooks/useFormatters';
 import useGarageTexts from '../../hooks/useGarageTexts';
@@ -10,6 +11,7 @@ import { selectSettings } from '../../store/slices/settingsSlice';
 import { findPrice, getPricedFuelType } from '../../utils/fuelPrice';
 import ThemedText from '../common/ThemedText';
 import PriceText from '../fuel/PriceText';
+import TrafficDelayTag from '../routes/TrafficDelayTag';
 
 const MAX_LARGE_TEXT_LENGTH = 12;
 
@@ -65,13 +67,23 @@ function PartnerFigure({ summary }) {
   return <FigureText text={summary.discountText} />;
 }
 
+function TravelTime({ option }) {
+  const { formatDuration } = useFormatters();
+  const { data: carRouteInfo } = useCarRouteInfo(option);
+  return (
+    <>
+      <FigureText text={formatDuration(option.durationSeconds)} />
+      {carRouteInfo?.delaySeconds > 0 && <TrafficDelayTag delaySeconds={carRouteInfo.delaySeconds} />}
+    </>
+  );
+}
+
 /** The travel time of the option that arrives first when leaving now. */
 function RouteFigure({ summary: { from, to, modes } }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
   const { data: plan, error } = useRoutePlan({ from, to, modes });
   if (plan?.items.length > 0) {
-    return <FigureText text={formatDuration(plan.items[0].durationSeconds)} />;
+    return <TravelTime option={plan.items[0]} />;
   }
   return <FigureNote text={t(plan || error ? 'overview.favourites.noTravelTime' : 'common.loading')} />;
 }

@@ -1,5 +1,7 @@
+import { useDispatch } from 'react-redux';
 import useFavouriteSummaries from '../../hooks/useFavouriteSummaries';
 import useOverview from '../../hooks/useOverview';
+import { routeApi } from '../../services/routeApi';
 import OpenCaseCard from '../breakdown/OpenCaseCard';
 import OfflineBanner from '../common/OfflineBanner';
 import TabLayout from '../layout/TabLayout';
@@ -13,6 +15,7 @@ import NearbySection from './NearbySection';
 
 /** `location` is a result of `useCurrentPosition`. */
 export default function OverviewContent({ location }) {
+  const dispatch = useDispatch();
   const overview = useOverview(location);
   const { favourites, query: favouritesQuery } = useFavouriteSummaries();
   const isFirstFixPending = !overview.origin && (location.permission === 'unknown' || location.isLocating);
@@ -22,6 +25,7 @@ export default function OverviewContent({ location }) {
 
   function refreshAll() {
     location.locate();
+    dispatch(routeApi.util.invalidateTags(['RoutePlan']));
     return Promise.all([overview.query.refetch(), favouritesQuery.refetch()]);
   }
 

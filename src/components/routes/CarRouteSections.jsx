@@ -4,6 +4,7 @@ import useCarRouteInfo from '../../hooks/useCarRouteInfo';
 import useFormatters from '../../hooks/useFormatters';
 import useIsElectricDriver from '../../hooks/useIsElectricDriver';
 import usePriceAge from '../../hooks/usePriceAge';
+import useWeekTimeFormatter from '../../hooks/useWeekTimeFormatter';
 import { joinDetails } from '../../utils/text';
 import ListRow from '../common/ListRow';
 import QueryView from '../common/QueryView';
@@ -17,6 +18,22 @@ function EmptyRow({ icon, text }) {
   return (
     <RowGroup>
       <ListRow icon={icon} title={text} />
+    </RowGroup>
+  );
+}
+
+function DelayRow({ delaySeconds, arrivalDateTime }) {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatters();
+  const formatWeekTime = useWeekTimeFormatter();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="timer-sand"
+        tone="error"
+        title={t('overview.carRoute.totalDelay', { duration: formatDuration(delaySeconds) })}
+        subtitle={t('overview.carRoute.delayedArrival', { time: formatWeekTime(arrivalDateTime) })}
+      />
     </RowGroup>
   );
 }
@@ -67,9 +84,10 @@ export default function CarRouteSections({ option }) {
   const isElectric = useIsElectricDriver();
   return (
     <QueryView query={query} area="routes">
-      {({ trafficEvents, fuelStations, parking }) => (
+      {({ trafficEvents, delaySeconds, fuelStations, parking }) => (
         <>
           <SectionTitle>{t('overview.carRoute.trafficTitle')}</SectionTitle>
+          {delaySeconds > 0 && <DelayRow delaySeconds={delaySeconds} arrivalDateTime={parking.dateTime} />}
           {trafficEvents.map(event => (
             <TrafficEventCard key={event.id} event={event} isAlongRoute />
           ))}

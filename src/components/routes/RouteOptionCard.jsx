@@ -10,6 +10,7 @@ import ThemedText from '../common/ThemedText';
 import DestinationParkingLine from './DestinationParkingLine';
 import LegChain from './LegChain';
 import OptionHeadline from './OptionHeadline';
+import TrafficDelayTag from './TrafficDelayTag';
 
 export default function RouteOptionCard({ option, isFastest, onPress }) {
   const { t } = useTranslation();
@@ -17,13 +18,15 @@ export default function RouteOptionCard({ option, isFastest, onPress }) {
   const rides = listRides(option);
   const { data: carRouteInfo } = useCarRouteInfo(option);
   const eventCount = carRouteInfo?.trafficEvents.length ?? 0;
+  const delaySeconds = carRouteInfo?.delaySeconds ?? 0;
 
   return (
     <SurfaceCard onPress={onPress} style={styles.card}>
       <OptionHeadline option={option}>
         <View style={styles.tags}>
-          {isFastest && <StatusTag tone="success" label={t('routes.option.fastest')} />}
-          {eventCount > 0 && (
+          {isFastest && delaySeconds === 0 && <StatusTag tone="success" label={t('routes.option.fastest')} />}
+          {delaySeconds > 0 && <TrafficDelayTag delaySeconds={delaySeconds} />}
+          {delaySeconds === 0 && eventCount > 0 && (
             <StatusTag tone="error" label={t('overview.carRoute.eventCount', { count: eventCount })} />
           )}
         </View>
