@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../components/common/ActionButton';
 import FactList, { Fact } from '../components/common/FactList';
+import PhoneLink from '../components/common/PhoneLink';
 import QueryContent from '../components/common/QueryContent';
 import SectionCard from '../components/common/SectionCard';
 import StaffActionList from '../components/common/StaffActionList';
@@ -13,7 +14,8 @@ import PageLayout from '../components/layout/PageLayout';
 import { operationsApi } from '../services/operationsApi';
 import { pickEditedValues } from '../utils/formSchemas';
 
-const SETTING_NAMES = ['breakdownPhone', 'abroadPhone', 'memberServicePhone', 'supportEmail', 'privacyUrl'];
+const PHONE_SETTING_NAMES = ['breakdownPhone', 'abroadPhone', 'memberServicePhone'];
+const SETTING_NAMES = [...PHONE_SETTING_NAMES, 'supportEmail', 'privacyUrl'];
 
 function RemoteConfigDialog({ config, onClose }) {
   const { t } = useTranslation();
@@ -59,7 +61,11 @@ export default function RemoteConfigPage() {
               <FactList>
                 {SETTING_NAMES.map(name => (
                   <Fact key={name} label={t(`console.fields.${name}`)}>
-                    {config[name]}
+                    {config[name] && PHONE_SETTING_NAMES.includes(name) ? (
+                      <PhoneLink number={config[name]} />
+                    ) : (
+                      config[name]
+                    )}
                   </Fact>
                 ))}
               </FactList>

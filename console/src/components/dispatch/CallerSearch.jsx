@@ -17,15 +17,15 @@ export default function CallerSearch() {
     <div className="flex min-h-0 max-w-2xl flex-col p-6 pt-4">
       <h2 className="text-xl font-bold">{t('console.dispatch.phoneCase')}</h2>
       <p className="mb-4 text-on-surface-variant">{t('console.dispatch.phoneCaseText')}</p>
-      <div className="card flex min-h-0 flex-col overflow-hidden pt-4">
-        {memberId ? (
-          <QueryContent query={memberQuery}>
-            {member => <PhoneCaseDialog member={member} onClose={showNewCase} />}
-          </QueryContent>
-        ) : (
+      {memberId ? (
+        <QueryContent query={memberQuery}>
+          {member => <PhoneCaseDialog member={member} onClose={showNewCase} />}
+        </QueryContent>
+      ) : (
+        <div className="card flex min-h-0 flex-col overflow-hidden pt-4">
           <MemberSearch basePath="/dispatch/new" autoFocus />
-        )}
-      </div>
+        </div>
+      )}
     </div>
   );
 }
