@@ -7,7 +7,7 @@ import {
   listTimelineSteps,
   simplifyOptionLines,
 } from '../../src/utils/routeOption';
-import { getEmptyPlanReason } from '../../src/utils/routePlan';
+import { findFastestOption, getEmptyPlanReason } from '../../src/utils/routePlan';
 import { PALACE, PARK_AND_RIDE_OPTION } from '../screens/Routes/routeFixtures';
 
 describe('listUpcomingDepartures', () => {
@@ -33,6 +33,12 @@ describe('getEmptyPlanReason', () => {
     const unavailableModes = Object.entries(reasonsByMode).map(([mode, reason]) => ({ mode, reason }));
 
     expect(getEmptyPlanReason({ unavailableModes })).toBe(expectedReason);
+  });
+});
+
+describe('findFastestOption', () => {
+  it('names none of several options that take equally long', () => {
+    expect(findFastestOption([{ durationSeconds: 600 }, { durationSeconds: 600 }])).toBeUndefined();
   });
 });
 

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../config/constants';
@@ -6,6 +5,7 @@ import { fuelApi } from '../services/fuelApi';
 import { selectSettings } from '../store/slices/settingsSlice';
 import { roundPosition } from '../utils/geometry';
 import useCurrentPosition from './useCurrentPosition';
+import useFocusedPolling from './useFocusedPolling';
 
 /** The FuelDetour from the user's position, once it is known. It holds only here and now, so a failed refresh drops it. */
 export default function useFuelDetour({ stationId, fuelType }) {
@@ -15,7 +15,7 @@ export default function useFuelDetour({ stationId, fuelType }) {
     position
       ? { stationId, ...roundPosition(position), fuel: fuelType, litresPerFill, litresPer100Km }
       : skipToken,
-    { pollingInterval: useIsFocused() ? MINUTE_MS : 0, skipPollingIfUnfocused: true },
+    useFocusedPolling(MINUTE_MS),
   );
   return { detour: isError ? undefined : currentData, litresPerFill };
 }

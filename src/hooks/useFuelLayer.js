@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { MINUTE_MS } from '../config/constants';
@@ -7,6 +6,7 @@ import { selectSettings } from '../store/slices/settingsSlice';
 import { getPricedFuelType } from '../utils/fuelPrice';
 import { addPrice, listWithinRankingRadius, rankStations } from '../utils/fuelRanking';
 import useCachedQuery from './useCachedQuery';
+import useFocusedPolling from './useFocusedPolling';
 import useMapLayer from './useMapLayer';
 import useNow from './useNow';
 
@@ -24,10 +24,7 @@ export default function useFuelLayer() {
   const { bbox, origin } = useMapLayer();
   const fuel = useLayerFuelType();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
-  const pollingOptions = {
-    pollingInterval: useIsFocused() ? REFRESH_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
-  };
+  const pollingOptions = useFocusedPolling(REFRESH_INTERVAL_MS);
   const stationsQuery = useCachedQuery(
     fuelApi.endpoints.listFuelStations,
     { bbox, fuel },

@@ -40,10 +40,11 @@ export function listNotableGaps({ unavailableModes }) {
   );
 }
 
-/** The option that takes least time; none if there is nothing to compare. */
+/** The first option that takes least time; none if no other option takes longer. */
 export function findFastestOption(options) {
   const shortestSeconds = Math.min(...options.map(option => option.durationSeconds));
-  return options.length > 1 ? options.find(option => option.durationSeconds === shortestSeconds) : undefined;
+  const isFastest = option => option.durationSeconds === shortestSeconds;
+  return options.every(isFastest) ? undefined : options.find(isFastest);
 }
 
 export function findMatchingSavedRoute(savedRoutes, { from, to, modes }) {

@@ -27,7 +27,7 @@ function listSampleCameras(now) {
   const sections = ROAD_SECTIONS.filter(
     (section, index) => section.isUrban || index % SECTIONS_PER_CAMERA === 0,
   );
-  return sections.map(({ id, roadRef, coordinates }) => {
+  const cameras = sections.map(({ id, roadRef, coordinates }) => {
     const point = coordinates[Math.floor(coordinates.length / 2)];
     return {
       id,
@@ -39,6 +39,7 @@ function listSampleCameras(now) {
       updatedAt: now.toISOString(),
     };
   });
+  return cameras.filter((camera, index) => cameras.findIndex(({ name }) => name === camera.name) === index);
 }
 
 /** Imports the events and the flow of the current minute. */

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import useDistanceText from '../../hooks/useDistanceText';
 import ListRow from '../common/ListRow';
 
-function CameraRow({ item: camera }) {
+/** `subtitle` replaces the distance from the user. */
+function CameraRow({ item: camera, subtitle }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const distance = useDistanceText(camera);
@@ -12,7 +13,7 @@ function CameraRow({ item: camera }) {
     <ListRow
       icon="cctv"
       title={camera.name}
-      subtitle={distance && t('traffic.event.away', { distance })}
+      subtitle={subtitle ?? (distance && t('traffic.event.away', { distance }))}
       onPress={() => navigation.navigate('CameraView', { cameraId: camera.id })}
     />
   );

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import useCameras from '../../hooks/useCameras';
+import useFormatters from '../../hooks/useFormatters';
 import { getDistanceMeters } from '../../utils/geometry';
 import RowGroup from '../common/RowGroup';
 import SectionTitle from '../common/SectionTitle';
@@ -11,6 +12,7 @@ const MAX_CAMERA_COUNT = 2;
 /** The cameras nearest to `position`, apart from the one with `excludedId`. */
 export default function NearbyCameras({ position, excludedId }) {
   const { t } = useTranslation();
+  const { formatDistance } = useFormatters();
   const nearbyEntries = useCameras()
     .cameras.map(camera => ({ camera, distanceMeters: getDistanceMeters(position, camera) }))
     .filter(({ camera, distanceMeters }) => camera.id !== excludedId && distanceMeters <= RADIUS_METERS)
@@ -23,8 +25,12 @@ export default function NearbyCameras({ position, excludedId }) {
     <>
       <SectionTitle>{t('traffic.camera.nearby')}</SectionTitle>
       <RowGroup>
-        {nearbyEntries.map(({ camera }) => (
-          <CameraRow key={camera.id} item={camera} />
+        {nearbyEntries.map(({ camera, distanceMeters }) => (
+          <CameraRow
+            key={camera.id}
+            item={camera}
+            subtitle={t('traffic.camera.distanceFromSpot', { distance: formatDistance(distanceMeters) })}
+          />
         ))}
       </RowGroup>
     </>

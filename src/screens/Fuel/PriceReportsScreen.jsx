@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ActionButton from '../../components/common/ActionButton';
 import QueryView from '../../components/common/QueryView';
@@ -10,6 +9,7 @@ import PriceReportRow from '../../components/fuel/PriceReportRow';
 import UnregisterReporterButton from '../../components/fuel/UnregisterReporterButton';
 import DetailLayout from '../../components/layout/DetailLayout';
 import useCachedQuery from '../../hooks/useCachedQuery';
+import useFocusedPolling from '../../hooks/useFocusedPolling';
 import useProfile from '../../hooks/useProfile';
 import { priceReportApi } from '../../services/priceReportApi';
 
@@ -21,8 +21,7 @@ export default function PriceReportsScreen({ navigation }) {
   const query = useCachedQuery(priceReportApi.endpoints.listOwnPriceReports, undefined, {
     skip: !isSignedIn,
     refetchOnMountOrArgChange: true,
-    pollingInterval: useIsFocused() ? POLL_INTERVAL_MS : 0,
-    skipPollingIfUnfocused: true,
+    ...useFocusedPolling(POLL_INTERVAL_MS),
   });
 
   if (!isSignedIn) {

@@ -10,15 +10,9 @@ import OptionHeadline from '../../components/routes/OptionHeadline';
 import RouteMap from '../../components/routes/RouteMap';
 import SaveRouteButton from '../../components/routes/SaveRouteButton';
 import { SPACING } from '../../config/theme';
+import useAddressLabel from '../../hooks/useAddressLabel';
 import usePlatform from '../../hooks/usePlatform';
-import usePositionLabel from '../../hooks/usePositionLabel';
 import { getNavigationTarget, listRides } from '../../utils/routeOption';
-
-/** "My position" would mislead once the user has moved on, so that end is shown and saved under its address. */
-function useAddressLabel(end) {
-  const { label } = usePositionLabel(end.isCurrentPosition ? end : null);
-  return end.isCurrentPosition ? { ...end, label } : end;
-}
 
 /** Params: a RouteOption as `option`, and its ends `from` and `to` as `{ lat, lng, label }`. */
 export default function RouteDetailScreen({ route }) {
@@ -57,6 +51,6 @@ export default function RouteDetailScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: '36%', overflow: 'hidden' },
+  map: { height: '36%', minHeight: 200, overflow: 'hidden' },
   content: { padding: SPACING.page, gap: SPACING.md },
 });
