@@ -32,7 +32,7 @@ export default function NavigationSidebar({ profile, workload, connectionStatus 
   const nowMs = useClock();
   const [isChangingPassword, setIsChangingPassword] = useState(false);
   return (
-    <header className="flex w-56 shrink-0 flex-col gap-5 overflow-y-auto bg-header p-3 text-on-header">
+    <header className="flex w-58 shrink-0 flex-col gap-5 overflow-y-auto bg-header p-3 text-on-header">
       <BrandMark />
       <nav className="flex-1 space-y-1">
         <SidebarLink
