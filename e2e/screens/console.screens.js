@@ -127,20 +127,21 @@ captureConsoleFlow('abroad', async ({ page, texts, press, capture }) => {
 
 captureConsoleFlow('moderation', async ({ page, texts, press, capture }) => {
   const photo = new Blob([Buffer.from(jpegBase64, 'base64')], { type: 'image/jpeg' });
-  await postTrafficReport(await createAccount('member'), {
+  const { reference } = await postTrafficReport(await createAccount('member'), {
     text: 'Tiefes Schlagloch auf der rechten Spur.',
     photo,
   });
   await openConsole(page, 'price-reports');
   await capture('price-reports');
   await page.getByRole('link', { name: texts.traffic.title }).click();
-  await page.getByRole('button', { name: texts.traffic.receive }).first().click();
+  const item = page.getByRole('listitem').filter({ hasText: reference });
+  await item.getByRole('button', { name: texts.traffic.receive }).click();
   await expect(page.getByRole('status')).toHaveText(texts.actions.received);
   await capture('traffic-reports');
-  await page.getByRole('button', { name: texts.traffic.enlargePhoto }).first().click();
+  await item.getByRole('button', { name: texts.traffic.enlargePhoto }).click();
   await capture('traffic-photo');
   await page.keyboard.press('Escape');
-  await press(texts.queue.publish);
+  await item.getByRole('button', { name: texts.queue.publish }).click();
   await capture('traffic-publish');
 });
 
