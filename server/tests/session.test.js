@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { replacePasswordHash } from '../src/services/account.service.js';
+import { signIn } from '../src/services/session.service.js';
 import { createTestContext } from './support/testContext.js';
 
 const postLogin = (api, { email, password }) => api.post('/auth/login').send({ email, password });
@@ -46,6 +48,15 @@ describe('sign-in', () => {
     const response = await postLogin(api, member);
 
     expect(response.status).toBe(429);
+  });
+
+  it('refuses a password that was replaced during its verification', async () => {
+    const { context, member } = await createTestContext();
+    const pendingSignIn = signIn(context, member);
+
+    replacePasswordHash(context, { userId: member.userId, passwordHash: 'new-hash' });
+
+    await expect(pendingSignIn).rejects.toMatchObject({ code: 'invalid_credentials' });
   });
 
   it('names a missing field', async () => {

@@ -38,8 +38,11 @@ export function startSession(context, userId) {
 }
 
 export async function signIn(context, { email, password }) {
-  const credentials = findCredentials(context.database, normalizeEmailAddress(email));
-  if (!(await verifyPassword(credentials?.passwordHash, password))) {
+  const readCredentials = () => findCredentials(context.database, normalizeEmailAddress(email));
+  const credentials = readCredentials();
+  const isPasswordValid = await verifyPassword(credentials?.passwordHash, password);
+  // The password can be replaced, or the account deleted, while the verification waits in its queue.
+  if (!isPasswordValid || readCredentials()?.passwordHash !== credentials.passwordHash) {
     throw new UnauthorizedError('invalid_credentials', 'email and password do not match an account');
   }
   return startSession(context, credentials.userId);
