@@ -95,6 +95,22 @@ describe('favourites', () => {
     );
   });
 
+  it("says that a guest's favourites exceed the account's limit", async () => {
+    const { api } = await renderApp({ path: 'sign-in', storedState: createStoredFavourites('added') });
+    const items = Array.from({ length: 200 }, (_, index) => ({
+      id: `favourite-${index}`,
+      targetType: 'garage',
+      targetId: `garage-${index}`,
+      createdAt: '2027-01-12T09:00:00Z',
+    }));
+    api.setResponse('GET /me/favourites', { items });
+    api.setResponse('PATCH /me/favourites', { code: 'too_many_favourites', message: 'Limit exceeded' }, 409);
+
+    await submitSignIn();
+
+    expect(await screen.findByText(/holds up to 200 favourites/)).toBeOnTheScreen();
+  });
+
   it('lists a renamed route under its new name', async () => {
     const entry = {
       targetType: 'route',
