@@ -163,6 +163,19 @@ describe('station detail', () => {
     });
   });
 
+  it('calculates a CNG detour with the kilogram settings', async () => {
+    const { api } = await renderStation({
+      station: createStation({ price: createPrice({ fuelType: 'cng' }) }),
+      storedState: { settings: { kilogramsPerFill: 12, kilogramsPer100Km: 4 } },
+    });
+
+    await waitFor(() =>
+      expect(api.getRequests('GET /fuel/station-1/detour')).toMatchObject([
+        { query: { fuel: 'cng', litresPerFill: '12', litresPer100Km: '4' } },
+      ]),
+    );
+  });
+
   it('qualifies a saving that rests on an outdated price', async () => {
     await renderStation({
       station: createStation({ price: createPrice({ ageHours: 49 }) }),

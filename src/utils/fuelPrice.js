@@ -26,6 +26,22 @@ export function isReportPending({ status, publishAt }, nowMs) {
 
 export const isSoldByWeight = fuelType => fuelType === 'cng';
 
+const LITRE_MEASURE = {
+  unit: 'l',
+  fillSettingName: 'litresPerFill',
+  fillRange: { minimum: 5, maximum: 150, step: 5 },
+  consumptionSettingName: 'litresPer100Km',
+};
+const KILOGRAM_MEASURE = {
+  unit: 'kg',
+  fillSettingName: 'kilogramsPerFill',
+  fillRange: { minimum: 5, maximum: 50, step: 1 },
+  consumptionSettingName: 'kilogramsPer100Km',
+};
+
+/** The unit that `fuelType` is sold in, and the settings that hold fill and consumption in that unit. */
+export const getFuelMeasure = fuelType => (isSoldByWeight(fuelType) ? KILOGRAM_MEASURE : LITRE_MEASURE);
+
 /** The translation key of "€/l" or "€/kg". */
 export const getPriceUnitKey = fuelType =>
   isSoldByWeight(fuelType) ? 'fuel.units.kilogram' : 'fuel.units.litre';

@@ -5,7 +5,7 @@ import { Divider } from 'react-native-paper';
 import { SPACING } from '../../config/theme';
 import useFormatters from '../../hooks/useFormatters';
 import usePriceAge from '../../hooks/usePriceAge';
-import { getPriceUnitKey, isSoldByWeight } from '../../utils/fuelPrice';
+import { getFuelMeasure, getPriceUnitKey } from '../../utils/fuelPrice';
 import ActionButton from '../common/ActionButton';
 import ListRow from '../common/ListRow';
 import NoticeBanner from '../common/NoticeBanner';
@@ -36,7 +36,7 @@ function AmountLine({ label, amountText }) {
 }
 
 /** `detour` is a FuelDetour that has a `drive`, and either a `comparison` or `isNearestOpen`. `price` is the compared one. */
-export default function DetourCard({ detour, price, litresPerFill }) {
+export default function DetourCard({ detour, price, fillQuantity }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance, formatDuration, formatNumber } = useFormatters();
@@ -66,7 +66,7 @@ export default function DetourCard({ detour, price, litresPerFill }) {
           {isStale ? <NoticeBanner text={t('fuel.detour.stalePrice')} /> : <Divider bold />}
           <AmountLine
             label={t('fuel.detour.priceDifference', {
-              quantity: `${formatNumber(litresPerFill)}\u00A0${isSoldByWeight(nearestPrice.fuelType) ? 'kg' : 'l'}`,
+              quantity: `${formatNumber(fillQuantity)}\u00A0${getFuelMeasure(nearestPrice.fuelType).unit}`,
             })}
             amountText={formatCost(-comparison.priceSavingEur)}
           />

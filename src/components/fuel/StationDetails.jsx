@@ -13,7 +13,7 @@ import StationPriceRow from './StationPriceRow';
 export default function StationDetails({ station, prices, fuelType, onSelectFuel }) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const { detour, litresPerFill } = useFuelDetour({ stationId: station.id, fuelType });
+  const { detour, fillQuantity } = useFuelDetour({ stationId: station.id, fuelType });
   const drive = detour?.drive;
   return (
     <>
@@ -42,7 +42,7 @@ export default function StationDetails({ station, prices, fuelType, onSelectFuel
         <DetourCard
           detour={detour}
           price={prices.find(price => price.fuelType === fuelType)}
-          litresPerFill={litresPerFill}
+          fillQuantity={fillQuantity}
         />
       )}
       {prices.some(price => price.source === 'user') && (

@@ -10,8 +10,8 @@ import SettingStepper from '../../components/settings/SettingStepper';
 import { PRICED_FUEL_TYPES } from '../../config/constants';
 import useFormatters from '../../hooks/useFormatters';
 import { selectSettings, settingsChanged } from '../../store/slices/settingsSlice';
+import { getFuelMeasure } from '../../utils/fuelPrice';
 
-const FILL_LITRES_RANGE = { minimum: 5, maximum: 150, step: 5 };
 const CONSUMPTION_RANGE = { minimum: 2, maximum: 30, step: 0.5 };
 
 export default function SettingsScreen() {
@@ -19,6 +19,7 @@ export default function SettingsScreen() {
   const { formatNumber } = useFormatters();
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);
+  const { unit, fillSettingName, fillRange, consumptionSettingName } = getFuelMeasure(settings.preferredFuel);
   const bindSetting = name => ({
     value: settings[name],
     onChange: value => dispatch(settingsChanged({ [name]: value })),
@@ -40,18 +41,18 @@ export default function SettingsScreen() {
           {...bindSetting('preferredFuel')}
         />
         <SettingStepper
-          title={t('account.settings.litresPerFill')}
-          subtitle={t('account.settings.litresPerFillText')}
-          valueText={`${formatNumber(settings.litresPerFill)}\u00A0l`}
-          range={FILL_LITRES_RANGE}
-          {...bindSetting('litresPerFill')}
+          title={t('account.settings.fill')}
+          subtitle={t('account.settings.fillText')}
+          valueText={`${formatNumber(settings[fillSettingName])}\u00A0${unit}`}
+          range={fillRange}
+          {...bindSetting(fillSettingName)}
         />
         <SettingStepper
           title={t('account.settings.consumption')}
           subtitle={t('account.settings.consumptionText')}
-          valueText={`${formatNumber(settings.litresPer100Km, 1)}\u00A0l`}
+          valueText={`${formatNumber(settings[consumptionSettingName], 1)}\u00A0${unit}`}
           range={CONSUMPTION_RANGE}
-          {...bindSetting('litresPer100Km')}
+          {...bindSetting(consumptionSettingName)}
         />
       </RowGroup>
       <SectionTitle>{t('account.settings.displaySection')}</SectionTitle>

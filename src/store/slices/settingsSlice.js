@@ -12,6 +12,8 @@ const settingsSlice = createSlice({
     homeLocation: null,
     litresPerFill: 45,
     litresPer100Km: 6.5,
+    kilogramsPerFill: 15,
+    kilogramsPer100Km: 4.5,
   },
   reducers: {
     settingsChanged: (state, { payload }) => ({ ...state, ...payload }),
