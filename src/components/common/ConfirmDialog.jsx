@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../config/theme';
 import ActionButton from './ActionButton';
@@ -35,15 +35,16 @@ export default function ConfirmDialog({
           </ThemedText>
           {Boolean(text) && <ThemedText color="onSurfaceVariant">{text}</ThemedText>}
           {children}
+        </ScrollView>
+        <View style={styles.buttons}>
           <ActionButton
             label={confirmLabel}
             variant={isDestructive ? 'emergency' : 'primary'}
             isBusy={isBusy}
             onPress={onConfirm}
-            style={styles.confirmButton}
           />
           <ActionButton label={cancelLabel ?? t('common.cancel')} variant="tonal" onPress={onDismiss} />
-        </ScrollView>
+        </View>
       </Dialog>
     </Portal>
   );
@@ -52,6 +53,6 @@ export default function ConfirmDialog({
 const styles = StyleSheet.create({
   dialog: { borderRadius: RADIUS.sheet, maxHeight: '90%' },
   scrollArea: { flexGrow: 0 },
-  content: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl, gap: SPACING.md },
-  confirmButton: { marginTop: SPACING.sm },
+  content: { paddingHorizontal: SPACING.xl, gap: SPACING.md },
+  buttons: { padding: SPACING.xl, paddingTop: SPACING.lg, gap: SPACING.md },
 });
