@@ -1,4 +1,4 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { createPrice, createStation, getInstantInHours } from '../support/fuelStations';
 import { changeDevice, pressControl, renderApp } from '../support/renderApp';
 
