@@ -1,8 +1,8 @@
+import { HOUR_MS } from '../../src/config/constants';
 import { emitNativeEvent, nativeModules } from './support/nativeModules';
 import { createLocation } from '../../src/platform/location';
 
 const NOW_MS = Date.parse('2027-01-12T09:00:00Z');
-const HOUR_MS = 3_600_000;
 
 function emitFix(latitude, timestamp, accuracy = 12) {
   emitNativeEvent('geolocationDidChange', { coords: { latitude, longitude: 16.4, accuracy }, timestamp });

@@ -1,6 +1,7 @@
 import { createFakeDevice } from '../../dev/fakes/fakeDevice';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { createFakeStorage } from '../../dev/fakes/fakeStorage';
+import { HOUR_MS, MINUTE_MS } from '../../src/config/constants';
 import {
   armPartnerAlerts,
   clearPartnerAlerts,
@@ -9,8 +10,6 @@ import {
 } from '../../src/services/partnerAlertDelivery';
 
 const START_MS = Date.parse('2027-01-12T09:00:00Z');
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 const createAlert = (branchId, lastFiredAtMs = null) => ({
   branchId,

@@ -1,4 +1,4 @@
-const HOUR_MS = 60 * 60 * 1000;
+import { HOUR_MS } from '../../src/config/constants';
 
 export const getInstantInHours = hours => new Date(Date.now() + hours * HOUR_MS).toISOString();
 

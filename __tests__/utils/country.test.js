@@ -1,6 +1,6 @@
+import { HOUR_MS } from '../../src/config/constants';
 import { findCurrentCountryCode } from '../../src/utils/country';
 
-const HOUR_MS = 3_600_000;
 const UDINE = { lat: 46.0711, lng: 13.2346, timestampMs: 0 };
 
 it('names the country of a recent position while there is no fix', () => {

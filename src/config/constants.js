@@ -4,4 +4,6 @@ export const HOME_COUNTRY_CODE = 'AT';
 export const DEEP_LINK_PREFIX = 'wegwart://';
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 export const PRICED_FUEL_TYPES = ['diesel', 'super95', 'super100', 'lpg', 'cng'];

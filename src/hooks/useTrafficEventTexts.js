@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { DAY_MS } from '../config/constants';
 import useFormatters from './useFormatters';
 
-const DAY_MS = 24 * 3_600_000;
 // Within these days of now, the time alone is unambiguous, also across midnight.
 const TIME_ONLY_DAYS = 0.25;
 

@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { MINUTE_MS } from '../config/constants';
 import { PlatformError } from './platformError';
 
 const FIX_TIMEOUT_MS = 15_000;
@@ -6,7 +7,7 @@ const FIX_TIMEOUT_MS = 15_000;
 const MAX_ACCURATE_FIX_METERS = 100;
 const REFINEMENT_TIMEOUT_MS = 4000;
 // With the approximate permission, both systems renew the position only a few times an hour.
-const APPROXIMATE_FIX_AGE_MS = 20 * 60_000;
+const APPROXIMATE_FIX_AGE_MS = 20 * MINUTE_MS;
 const UPDATE_INTERVAL_MS = 1000;
 const PERMISSION_DENIED_CODE = 1;
 

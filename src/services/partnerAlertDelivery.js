@@ -1,3 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '../config/constants';
+
 /*
  * Turns geofence entries into notifications. This runs with the app closed, so it uses nothing but `platform`:
  * no React tree, store, translation, token or network. `armPartnerAlerts` stores everything it needs beforehand.
@@ -6,9 +8,9 @@
 export const ALERT_RADIUS_METERS = 300;
 export const MAX_ENABLED_ALERT_COUNT = 20;
 
-const MIN_ALERT_INTERVAL_MS = 24 * 60 * 60 * 1000;
+const MIN_ALERT_INTERVAL_MS = DAY_MS;
 // After this time the user has probably left again.
-const MAX_EVENT_AGE_MS = 15 * 60 * 1000;
+const MAX_EVENT_AGE_MS = 15 * MINUTE_MS;
 
 // Two keys, so that arming and delivery never write the same value.
 const ARMED_ALERTS_KEY = 'partnerAlerts.armed';

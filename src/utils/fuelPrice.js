@@ -1,6 +1,4 @@
-import { MINUTE_MS, PRICED_FUEL_TYPES } from '../config/constants';
-
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, PRICED_FUEL_TYPES } from '../config/constants';
 
 const STALE_AGE_MS = 2 * DAY_MS;
 const EXPIRED_AGE_MS = 7 * DAY_MS;

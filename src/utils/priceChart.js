@@ -1,6 +1,6 @@
-import { DAY_MS } from './fuelPrice';
+import { DAY_MS } from '../config/constants';
 
-export const CHART_DAY_COUNT = 7;
+const CHART_DAY_COUNT = 7;
 export const CHART_SIZE = 100;
 
 const CHART_DURATION_MS = CHART_DAY_COUNT * DAY_MS;

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { HOUR_MS } from '../../../src/config/constants';
 import { OCTAVIA } from '../../support/accounts';
 import { listSentBodies, openForm, submitRequest, submitWithNetwork } from '../../support/breakdownForm';
 import { changeDevice, enterText, pressControl, renderApp, restartApp } from '../../support/renderApp';
-
-const HOUR_MS = 3_600_000;
 
 describe('gates', () => {
   it('Acceptance check 5: Expired member', async () => {

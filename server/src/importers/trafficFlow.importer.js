@@ -1,5 +1,6 @@
 import { OperatorError } from '../errors.js';
 import { TRAFFIC_FLOW_TABLE } from '../repositories/trafficFlow.repository.js';
+import { MINUTE_MS } from '../utils/duration.js';
 import { createLineColumns, simplifyFlowLine } from '../utils/trafficLine.js';
 import {
   createEnumField,
@@ -10,7 +11,7 @@ import {
   replaceSourceRows,
 } from './records/index.js';
 
-const MAX_CLOCK_SKEW_MS = 10 * 60_000;
+const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS;
 const FLOW_FORMAT = {
   geometryTypes: ['LineString', 'MultiLineString'],
   fields: {

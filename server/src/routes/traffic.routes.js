@@ -9,9 +9,8 @@ import {
   listTrafficEventsAlongRoute,
   listTrafficEventsInBounds,
 } from '../services/traffic.service.js';
+import { MINUTE_MS } from '../utils/duration.js';
 import { parseOptionalBounds } from '../utils/optionalBounds.js';
-
-const MINUTE_MS = 60_000;
 
 function parseRouteEnds({ route, bbox }) {
   const [fromLat, fromLng, toLat, toLng] = route;

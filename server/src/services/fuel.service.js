@@ -1,10 +1,11 @@
 import { NotFoundError } from '../errors.js';
 import { listPriceChanges } from '../repositories/fuelPrice.repository.js';
+import { DAY_MS } from '../utils/duration.js';
 import { convertMillisToEur, FUEL_TYPES } from '../utils/fuel.js';
 import { getOpeningHours, getOpeningState } from '../utils/openingHours.js';
 import { getFuelSnapshot } from './fuelSnapshot.service.js';
 
-const HISTORY_DURATION_MS = 7 * 24 * 60 * 60 * 1000;
+const HISTORY_DURATION_MS = 7 * DAY_MS;
 
 function formatStation({ id, name, brand, lat, lng, openingHours, pricesByFuel }, fuelTypes) {
   const prices = fuelTypes.map(fuelType => pricesByFuel[fuelType]).filter(Boolean);

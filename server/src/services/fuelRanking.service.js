@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { HOUR_MS } from '../utils/duration.js';
 import { convertEurToMillis, convertMillisToEur } from '../utils/fuel.js';
 import { getBoundsAround } from '../utils/geometry.js';
 import { getOpeningState } from '../utils/openingHours.js';
@@ -7,7 +8,7 @@ import { getFuelSnapshot } from './fuelSnapshot.service.js';
 
 const RANKING_RADIUS_METERS = 10_000;
 const RANKING_LENGTH = 10;
-const STALE_PRICE_AGE_MS = 48 * 60 * 60 * 1000;
+const STALE_PRICE_AGE_MS = 48 * HOUR_MS;
 
 // A candidate is `{ station, price, distanceMeters }`, with `station` from the snapshot.
 

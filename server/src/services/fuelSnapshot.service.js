@@ -1,9 +1,10 @@
 import { findNextPublicationTime, listPricesSince } from '../repositories/fuelPrice.repository.js';
 import { getFuelDataVersion, listActiveStations } from '../repositories/fuelStation.repository.js';
+import { DAY_MS } from '../utils/duration.js';
 import { convertMillisToEur, FUEL_TYPES } from '../utils/fuel.js';
 import { createPointIndex } from '../utils/pointIndex.js';
 
-const PRICE_EXPIRY_MS = 7 * 24 * 60 * 60 * 1000;
+const PRICE_EXPIRY_MS = 7 * DAY_MS;
 
 const snapshotsByDatabase = new WeakMap();
 

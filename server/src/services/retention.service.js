@@ -8,9 +8,10 @@ import {
   deleteExpiredSessions,
   enableSecureDelete,
 } from '../repositories/retention.repository.js';
+import { HOUR_MS } from '../utils/duration.js';
 import { deleteExpiredCodes } from './verificationCode.service.js';
 
-const RUN_INTERVAL_MS = 3_600_000;
+const RUN_INTERVAL_MS = HOUR_MS;
 // Small, because a batch of reports overwrites their photos while requests wait.
 const BATCH_ROW_COUNT = 20;
 const BATCH_PAUSE_MS = 20;

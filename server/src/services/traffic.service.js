@@ -1,6 +1,7 @@
 import { NotFoundError } from '../errors.js';
 import { findTrafficEventRow, listTrafficEventRows } from '../repositories/trafficEvent.repository.js';
 import { findLatestFlowTime, listFlowSegments } from '../repositories/trafficFlow.repository.js';
+import { MINUTE_MS } from '../utils/duration.js';
 import { getBoundsAround, getDistanceMeters } from '../utils/geometry.js';
 import { projectOntoSection, splitIntoSections } from '../utils/routeCorridor.js';
 import { readLineCoordinates } from '../utils/trafficLine.js';
@@ -9,7 +10,7 @@ import { getCarRoute } from './streetRoute.service.js';
 const CORRIDOR_WIDTH_METERS = 1000;
 const NEARBY_RADIUS_METERS = 25_000;
 const NEARBY_EVENT_COUNT = 3;
-const MAX_FLOW_AGE_MS = 30 * 60_000;
+const MAX_FLOW_AGE_MS = 30 * MINUTE_MS;
 
 const compareByDistance = (first, second) => first.distanceMeters - second.distanceMeters;
 

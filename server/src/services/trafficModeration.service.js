@@ -9,6 +9,7 @@ import {
   listTrafficReportPage,
   updateTrafficReportState,
 } from '../repositories/trafficReport.repository.js';
+import { MINUTE_MS } from '../utils/duration.js';
 
 const TARGET_TYPE = 'trafficReport';
 const STAFF_EVENT_SOURCE = 'wegwart:staff';
@@ -78,7 +79,7 @@ export function publishTrafficReport(context, { reportId, staff, event }) {
       roadRef: event.roadRef?.trim(),
       description: event.description.trim(),
       start: now.toISOString(),
-      end: new Date(now.getTime() + event.durationMinutes * 60_000).toISOString(),
+      end: new Date(now.getTime() + event.durationMinutes * MINUTE_MS).toISOString(),
     });
     updateTrafficReportState(database, { id: reportId, status: 'received', eventId });
   });

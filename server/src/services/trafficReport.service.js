@@ -12,10 +12,10 @@ import {
   insertTrafficReportPhoto,
   updateTrafficReportContent,
 } from '../repositories/trafficReport.repository.js';
+import { HOUR_MS } from '../utils/duration.js';
 import { createReferenceCode } from '../utils/referenceCode.js';
 import { reencodePhoto } from './photo.service.js';
 
-const HOUR_MS = 3_600_000;
 const MAX_REPORT_COUNT_PER_HOUR = 20;
 const MAX_TEXT_LENGTH = 500;
 

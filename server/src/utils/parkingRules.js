@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
+import { MINUTE_MS } from './duration.js';
 import { getOpeningState } from './openingHours.js';
 
-const MINUTE_MS = 60_000;
 const LOOKAHEAD_MS = 7 * 24 * 60 * MINUTE_MS;
 const STATUSES_BY_STRICTNESS = ['free', 'unknown', 'disc', 'fee', 'residentsOnly'];
 const INACTIVE_STATE = { isOpen: false, nextChangeAt: null };

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { HOUR_MS } from '../../config/constants';
 import useFormatters from '../../hooks/useFormatters';
 import useNow from '../../hooks/useNow';
 import { resolveIsOpen } from '../../utils/openingState';
 import ThemedText from './ThemedText';
 
 // Within this time, a time of day cannot be mistaken for the one a day later.
-const UNAMBIGUOUS_TIME_MS = 20 * 60 * 60 * 1000;
+const UNAMBIGUOUS_TIME_MS = 20 * HOUR_MS;
 
 /**
  * An OpeningState as text, which may be nested in other text: "Open until 22:00" or "Closed · Opens 06:00".

@@ -1,9 +1,7 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../src/utils/duration.js';
 import { createRandom } from '../random.js';
 import { getLocalityName, ROAD_SECTIONS } from './roadSections.js';
 
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const URBAN_JAM_FACTOR = 5;
 
 const createManagementDetail = code =>

@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import '../../config/clock.js';
 import { OperatorError } from '../../errors.js';
+import { DAY_MS } from '../../utils/duration.js';
 import { findElements, findText, getText } from './elements.js';
 
 const HORIZON_DAY_COUNT = 366;
@@ -48,7 +49,7 @@ export function listOccurrences(record, period, span, now) {
 
   // The day before counts, because its night may last until now.
   const firstDay = dayjs(Math.max(span.startMs, now.getTime())).subtract(1, 'day').startOf('day');
-  const dayCount = Math.min(HORIZON_DAY_COUNT, Math.ceil((span.endMs - firstDay.valueOf()) / 86_400_000) + 1);
+  const dayCount = Math.min(HORIZON_DAY_COUNT, Math.ceil((span.endMs - firstDay.valueOf()) / DAY_MS) + 1);
   return Array.from({ length: dayCount }, (unused, index) => firstDay.add(index, 'day'))
     .filter(day => dayFilters.length === 0 || dayFilters.some(matchesDay => matchesDay(day)))
     .flatMap(day =>

@@ -1,9 +1,10 @@
 import { OperatorError } from '../../errors.js';
+import { MINUTE_MS } from '../../utils/duration.js';
 import { createIdField, createInstantField, streamRecords } from '../records/index.js';
 import { fuelTypeField, priceField } from './priceFields.js';
 
 // A price from the future would outrank every real one that follows it.
-const MAX_CLOCK_SKEW_MS = 15 * 60 * 1000;
+const MAX_CLOCK_SKEW_MS = 15 * MINUTE_MS;
 
 const FORMAT = {
   fields: {

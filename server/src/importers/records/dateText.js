@@ -1,4 +1,5 @@
 import '../../config/clock.js';
+import { MINUTE_MS } from '../../utils/duration.js';
 import { formatImportedInstant } from '../../utils/instant.js';
 import { ValueError } from './recordError.js';
 
@@ -25,7 +26,7 @@ function parseDateParts(text) {
 
 function getOffsetMs(offset) {
   const [, sign, hours = 0, minutes = 0] = /^([+-])(\d{2}):?(\d{2})?$/.exec(offset) ?? [];
-  return (sign === '-' ? -1 : 1) * (hours * 60 + Number(minutes)) * 60_000;
+  return (sign === '-' ? -1 : 1) * (hours * 60 + Number(minutes)) * MINUTE_MS;
 }
 
 export function parseDateText(text) {
