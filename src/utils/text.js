@@ -4,7 +4,7 @@ export function joinDetails(...parts) {
 }
 
 /** Lower case without accents, for search. */
-export function normalizeSearchText(text) {
+function normalizeSearchText(text) {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

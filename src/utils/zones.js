@@ -1,7 +1,7 @@
 import { getBoundsOfPositions, getDistanceMeters } from './geometry';
 
 /** Each polygon or line is a native map overlay; far more than this drop frames. */
-export const MAX_ZONE_SHAPE_COUNT = 140;
+const MAX_ZONE_SHAPE_COUNT = 140;
 
 const LARGE_ZONE_SQUARE_METERS = 20_000;
 // The latitude span of a map about 130 points high, in Austria.

@@ -83,7 +83,7 @@ function formatInstant(timeMs) {
  * The parking rule at `position` and `instant`, as the ParkingRule schema. Every field is null where there is no zone.
  * Where `accuracyMeters` reaches over a zone's edge, the stricter rule is returned.
  */
-export function getParkingRule({ database, clock }, { position, instant = clock.now(), accuracyMeters = 0 }) {
+function getParkingRule({ database, clock }, { position, instant = clock.now(), accuracyMeters = 0 }) {
   const zoneSets = listPossibleZoneSets(database, position, Math.min(accuracyMeters, MAX_ACCURACY_METERS));
   const rules = zoneSets
     .filter(zones => zones.length > 0)

@@ -12,7 +12,7 @@ export const STOPS = {
 
 const WEEKDAYS = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 
-export function createCalendarRow(serviceId, activeWeekdays) {
+function createCalendarRow(serviceId, activeWeekdays) {
   const weekdayColumns = Object.fromEntries(WEEKDAYS.map(day => [day, Number(activeWeekdays.includes(day))]));
   return { service_id: serviceId, ...weekdayColumns, start_date: '20270101', end_date: '20271231' };
 }

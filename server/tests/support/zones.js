@@ -1,5 +1,5 @@
-export const DISTRICT_HOURS = 'Mo-Fr 09:00-22:00; PH off';
-export const STREET_HOURS = 'Mo-Fr 08:00-18:00; Sa 08:00-12:00; PH off';
+const DISTRICT_HOURS = 'Mo-Fr 09:00-22:00; PH off';
+const STREET_HOURS = 'Mo-Fr 08:00-18:00; Sa 08:00-12:00; PH off';
 
 export function createBox([west, south, east, north]) {
   const ring = [

@@ -10,11 +10,11 @@ import NoticeBanner from '../common/NoticeBanner';
 export default function DeleteAction({ endpoint, itemId, name, text }) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [deleteItem, { error, isLoading, reset }] = endpoint.useMutation();
 
   function closeDialog() {
-    setIsAsking(false);
+    setIsConfirming(false);
     reset();
   }
 
@@ -32,10 +32,10 @@ export default function DeleteAction({ endpoint, itemId, name, text }) {
         icon="trash-can-outline"
         color="onSurfaceVariant"
         label={t('account.removeItem', { name })}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={t('account.removeQuestion', { name })}
         text={text}
         confirmLabel={t('account.remove')}

@@ -8,22 +8,22 @@ import ConfirmDialog from '../common/ConfirmDialog';
 export default function SignOutButton() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <ActionButton
         variant="destructive"
         label={t('account.signOut.action')}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={t('account.signOut.title')}
         text={t('account.signOut.text')}
         confirmLabel={t('account.signOut.confirm')}
         isDestructive
         onConfirm={() => dispatch(signOut())}
-        onDismiss={() => setIsAsking(false)}
+        onDismiss={() => setIsConfirming(false)}
       />
     </>
   );

@@ -8,11 +8,11 @@ import NoticeBanner from '../common/NoticeBanner';
 
 export default function CancelCaseButton({ caseId }) {
   const { t } = useTranslation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [cancelCase, { isLoading, error, reset }] = caseApi.useCancelBreakdownCaseMutation();
 
   function closeDialog() {
-    setIsAsking(false);
+    setIsConfirming(false);
     reset();
   }
 
@@ -21,10 +21,10 @@ export default function CancelCaseButton({ caseId }) {
       <ActionButton
         variant="destructive"
         label={t('breakdown.cancel.button')}
-        onPress={() => setIsAsking(true)}
+        onPress={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={t('breakdown.cancel.title')}
         text={t('breakdown.cancel.text')}
         confirmLabel={t('breakdown.cancel.confirm')}

@@ -7,23 +7,23 @@ import NoticeBanner from '../common/NoticeBanner';
 export default function DraftNotice({ savedAtMs, onDiscard }) {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <NoticeBanner
         icon="file-clock-outline"
         text={t('breakdown.draft.notice', { time: formatDateTime(savedAtMs) })}
         actionLabel={t('common.discard.confirm')}
-        onAction={() => setIsAsking(true)}
+        onAction={() => setIsConfirming(true)}
       />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={t('breakdown.draft.discardTitle')}
         text={t('breakdown.draft.discardText')}
         confirmLabel={t('breakdown.draft.discard')}
         isDestructive
         onConfirm={onDiscard}
-        onDismiss={() => setIsAsking(false)}
+        onDismiss={() => setIsConfirming(false)}
       />
     </>
   );

@@ -19,7 +19,7 @@ export default function AccountDeletionScreen({ navigation }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const showSnackbar = useSnackbar();
-  const [isAsking, setIsAsking] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [deleteAccount] = accountApi.useDeleteAccountMutation();
   const form = useForm({
     resolver: yupResolver(accountDeletionSchema),
@@ -34,11 +34,11 @@ export default function AccountDeletionScreen({ navigation }) {
   }
 
   const submission = useFormSubmit(form, sendDeletion, 'account');
-  const askForConfirmation = async () => setIsAsking(await form.trigger());
+  const askForConfirmation = async () => setIsConfirming(await form.trigger());
   const title = t('account.deletion.title');
 
   function handleConfirm() {
-    setIsAsking(false);
+    setIsConfirming(false);
     submission.submitForm();
   }
 
@@ -63,13 +63,13 @@ export default function AccountDeletionScreen({ navigation }) {
       <NoticeBanner tone="primary" text={t('account.deletion.membershipStays')} />
       <PasswordField control={form.control} name="currentPassword" onSubmitEditing={askForConfirmation} />
       <ConfirmDialog
-        isVisible={isAsking}
+        isVisible={isConfirming}
         title={t('account.deletion.question')}
         text={t('account.deletion.irreversible')}
         confirmLabel={t('account.deletion.confirm')}
         isDestructive
         onConfirm={handleConfirm}
-        onDismiss={() => setIsAsking(false)}
+        onDismiss={() => setIsConfirming(false)}
       />
     </DetailLayout>
   );

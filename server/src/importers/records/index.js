@@ -7,7 +7,6 @@ export {
   createInstantField,
   createNumberField,
   createTextField,
-  normalizeName,
 } from './fields.js';
 export { readJsonFile } from './geoJsonRows.js';
 export { listHoursNotices } from './hoursNotice.js';
