@@ -1,20 +1,10 @@
-import { InvalidFieldError } from '../errors.js';
 import { describePosition, searchLocations } from '../services/geocode.service.js';
-
-function parseOptionalPosition({ lat, lng }) {
-  if ((lat === undefined) !== (lng === undefined)) {
-    throw new InvalidFieldError(
-      lat === undefined ? 'lat' : 'lng',
-      'required',
-      'lat and lng must be given together',
-    );
-  }
-  return lat === undefined ? null : { lat, lng };
-}
+import { parseOptionalPosition } from '../utils/optionalPosition.js';
 
 export function registerGeocodeRoutes(app, context) {
   app.get('/geocode', async (request, response) => {
-    const position = parseOptionalPosition(request.query);
+    const { lat, lng } = parseOptionalPosition(request.query);
+    const position = lat === null ? null : { lat, lng };
     response.json({ items: await searchLocations(context, { query: request.query.query, position }) });
   });
 

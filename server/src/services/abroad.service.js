@@ -9,10 +9,10 @@ import {
   insertAbroadMessage,
   upsertAbroadCase,
 } from '../repositories/abroad.repository.js';
+import { parseOptionalPosition } from '../utils/optionalPosition.js';
 import { normalizePhoneNumber } from '../utils/phoneNumber.js';
 import { createReferenceCode } from '../utils/referenceCode.js';
 import {
-  parseOptionalPosition,
   queueCaseEvent,
   requireCase,
   requireChangeableCase,

@@ -5,18 +5,14 @@ import {
   findBreakdownCaseByKey,
   findOpenBreakdownCase,
 } from '../repositories/breakdown.repository.js';
+import { parseOptionalPosition } from '../utils/optionalPosition.js';
 import {
   buildBreakdownCase,
   getVehicleSnapshot,
   parseBreakdownDetails,
   saveBreakdownCase,
 } from './breakdownCase.service.js';
-import {
-  parseOptionalPosition,
-  requireCase,
-  requireNoOpenCase,
-  runCaseTransaction,
-} from './caseRules.service.js';
+import { requireCase, requireNoOpenCase, runCaseTransaction } from './caseRules.service.js';
 import { requireActiveMembership } from './membership.service.js';
 
 const STATES_BEFORE_ARRIVAL = ['submitted', 'accepted', 'dispatched'];

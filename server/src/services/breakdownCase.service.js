@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { InvalidFieldError } from '../errors.js';
 import { findBreakdownCaseByReference, upsertBreakdownCase } from '../repositories/breakdown.repository.js';
 import { findVehicle } from '../repositories/vehicle.repository.js';
+import { parseOptionalPosition } from '../utils/optionalPosition.js';
 import { normalizePhoneNumber } from '../utils/phoneNumber.js';
 import { createReferenceCode } from '../utils/referenceCode.js';
-import { parseOptionalPosition, queueCaseEvent } from './caseRules.service.js';
+import { queueCaseEvent } from './caseRules.service.js';
 import { describePosition } from './geocode.service.js';
 
 const ENDED_STATES = ['closed', 'cancelled'];

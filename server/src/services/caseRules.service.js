@@ -1,5 +1,5 @@
 import { runInTransaction } from '../config/database.js';
-import { ConflictError, InvalidFieldError, NotFoundError } from '../errors.js';
+import { ConflictError, NotFoundError } from '../errors.js';
 
 const pendingEvents = new WeakMap();
 
@@ -49,16 +49,4 @@ export function requireForwardState(orderedStates, assistanceCase, state) {
       `Case ${assistanceCase.id} cannot move from state "${assistanceCase.state}" to "${state}"`,
     );
   }
-}
-
-/** Returns `{ lat, lng }`, both null when the body has neither. */
-export function parseOptionalPosition({ lat = null, lng = null }) {
-  if ((lat === null) !== (lng === null)) {
-    throw new InvalidFieldError(
-      lat === null ? 'lat' : 'lng',
-      'required',
-      'lat and lng must be given together',
-    );
-  }
-  return { lat, lng };
 }
