@@ -1,8 +1,6 @@
 const { randomUUID } = require('node:crypto');
-const { callApi, changeDevice, createAccount } = require('../support/fixtures');
+const { callApi, changeDevice, createAccount, pressButton } = require('../support/fixtures');
 const { captureFlow } = require('../support/screenCapture');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 /** The sample member, who has products, a family and an inspection that is near. No flow changes her data. */
 async function signInSampleMember() {

@@ -1,4 +1,11 @@
-const { callApi, changeDevice, createAccount, expect, getVisibleText } = require('../support/fixtures');
+const {
+  callApi,
+  changeDevice,
+  createAccount,
+  expect,
+  getVisibleText,
+  pressButton,
+} = require('../support/fixtures');
 const { captureFlow } = require('../support/screenCapture');
 const { postTrafficReport } = require('../support/trafficReports');
 
@@ -7,8 +14,6 @@ const VIENNA_TO_GRAZ = {
   to: { lat: 47.0707, lng: 15.4395, label: 'Graz' },
   modes: ['car'],
 };
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 captureFlow('traffic list and event', async ({ page, t, open, capture }) => {
   const account = await createAccount('member');

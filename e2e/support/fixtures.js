@@ -59,6 +59,8 @@ const getDeviceState = page => page.evaluate(() => window.preview.device.state);
 /** Text on the screen in front. Covered screens stay in the document, hidden. */
 const getVisibleText = (page, text, options) => page.getByText(text, options).filter({ visible: true });
 
+const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+
 const test = baseTest.extend({
   page: async ({ page }, runTest) => {
     const pageErrors = [];
@@ -76,5 +78,6 @@ module.exports = {
   getDeviceState,
   getVisibleText,
   openApp,
+  pressButton,
   test,
 };

@@ -12,7 +12,7 @@ const REFINEMENT_DELAY_MS = 3000;
 export default function useGpsPin(form, { hasDraft }) {
   const location = useCurrentPosition({ maximumAgeMs: 0 });
   const { position, permission, locate, requestAccess } = location;
-  const hasAskedRef = useRef(false);
+  const hasRequestedPermissionRef = useRef(false);
 
   const adoptFix = useEffectEvent(() => {
     const pin = form.getValues('pin');
@@ -39,8 +39,8 @@ export default function useGpsPin(form, { hasDraft }) {
   }, [position]);
 
   useEffect(() => {
-    if (permission === 'denied' && !hasAskedRef.current) {
-      hasAskedRef.current = true;
+    if (permission === 'denied' && !hasRequestedPermissionRef.current) {
+      hasRequestedPermissionRef.current = true;
       requestAccess();
     }
   }, [permission, requestAccess]);

@@ -1,6 +1,6 @@
 import { getDistanceMeters } from './geometry';
 
-export const TRAFFIC_EVENT_LOOKS = {
+export const TRAFFIC_EVENT_APPEARANCES = {
   jam: { icon: 'car-multiple', tone: 'error', markerColor: 'white', markerBackground: 'flowJammed' },
   roadworks: {
     icon: 'traffic-cone',

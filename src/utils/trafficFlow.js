@@ -5,14 +5,14 @@ const MAX_FLOW_AGE_MS = 30 * MINUTE_MS;
 const MAX_LINE_COUNT = 150;
 
 /** From the mildest level to the most severe. Width and dashes tell the levels apart without colour. */
-export const FLOW_LOOKS = {
+export const FLOW_APPEARANCES = {
   free: { color: 'flowFree', width: 3 },
   slow: { color: 'flowSlow', width: 5 },
   jammed: { color: 'flowJammed', width: 7 },
   closed: { color: 'flowClosed', width: 5, isDashed: true },
 };
 
-const getSeverity = ({ level }) => Object.keys(FLOW_LOOKS).indexOf(level);
+const getSeverity = ({ level }) => Object.keys(FLOW_APPEARANCES).indexOf(level);
 
 export function isFlowCurrent(measuredAt, nowMs) {
   return nowMs - Date.parse(measuredAt) <= MAX_FLOW_AGE_MS;

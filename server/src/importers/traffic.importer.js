@@ -5,7 +5,7 @@ import { replaceSourceRows } from './records/index.js';
 
 const MAX_LISTED_ID_COUNT = 10;
 
-const isPlaced = record => record.coordinates.length > 0;
+const hasCoordinates = record => record.coordinates.length > 0;
 const isPublic = record => record.informationStatus === 'real' && record.confidentiality !== 'internalUse';
 
 function describeRecords(records, description) {
@@ -18,20 +18,23 @@ function describeRecords(records, description) {
 export async function importTraffic(context, { filePath, source }) {
   const allRecords = await readSituationRecords(filePath, context.clock.now());
   const records = [...new Map(allRecords.map(record => [record.id, record])).values()];
-  const unplacedRecords = records.filter(record => !isPlaced(record));
-  const unplacedNotice = describeRecords(unplacedRecords, 'Records skipped because they have no coordinates');
-  if (records.length > 0 && unplacedRecords.length === records.length) {
-    throw new OperatorError(`No record can be placed, so nothing was changed. ${unplacedNotice}`);
+  const unlocatedRecords = records.filter(record => !hasCoordinates(record));
+  const unlocatedNotice = describeRecords(
+    unlocatedRecords,
+    'Records skipped because they have no coordinates',
+  );
+  if (records.length > 0 && unlocatedRecords.length === records.length) {
+    throw new OperatorError(`No record can be placed, so nothing was changed. ${unlocatedNotice}`);
   }
 
-  const placedRecords = records.filter(isPlaced);
-  const publicRecords = placedRecords.filter(isPublic);
+  const locatedRecords = records.filter(hasCoordinates);
+  const publicRecords = locatedRecords.filter(isPublic);
   const currentRecords = publicRecords.filter(record => record.periods.length > 0);
   const rows = currentRecords.map(createTrafficEventRow);
   const table = TRAFFIC_EVENT_TABLE;
   const rowCounts = await replaceSourceRows(context, { table, rows, source, allowRemovals: true });
 
-  const notices = unplacedRecords.length > 0 ? [unplacedNotice] : [];
+  const notices = unlocatedRecords.length > 0 ? [unlocatedNotice] : [];
   const restrictedRecords = currentRecords.filter(record => record.confidentiality !== 'noRestriction');
   if (restrictedRecords.length > 0) {
     const description =
@@ -41,8 +44,8 @@ export async function importTraffic(context, { filePath, source }) {
   const counts = {
     ...rowCounts,
     ended: publicRecords.length - currentRecords.length,
-    'skipped without coordinates': unplacedRecords.length,
-    'skipped as test or internal': placedRecords.length - publicRecords.length,
+    'skipped without coordinates': unlocatedRecords.length,
+    'skipped as test or internal': locatedRecords.length - publicRecords.length,
   };
   return { counts, notices };
 }

@@ -18,7 +18,7 @@ import InjuryCalls from './InjuryCalls';
 import ReplyComposer from './ReplyComposer';
 import ThreadMessage from './ThreadMessage';
 
-const STATE_LOOKS = {
+const STATE_APPEARANCES = {
   open: { tone: 'primary', icon: 'clock-outline' },
   handled: { tone: 'success', icon: 'headset' },
   closed: { tone: 'neutral', icon: 'check-all' },
@@ -42,7 +42,7 @@ export default function CaseThread({ query }) {
       {abroadCase.hasInjuries && abroadCase.state === 'open' && (
         <InjuryCalls countryCode={abroadCase.country} />
       )}
-      <NoticeBanner {...STATE_LOOKS[abroadCase.state]} text={stateText} />
+      <NoticeBanner {...STATE_APPEARANCES[abroadCase.state]} text={stateText} />
     </>
   );
   const footer = isOpen ? (

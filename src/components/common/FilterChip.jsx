@@ -5,8 +5,8 @@ import PressableArea from './PressableArea';
 import ThemedIcon from './ThemedIcon';
 import ThemedText from './ThemedText';
 
-const UNSELECTED_LOOK = { color: 'onSurface', background: 'surface' };
-const SELECTED_LOOKS = {
+const UNSELECTED_APPEARANCE = { color: 'onSurface', background: 'surface' };
+const SELECTED_APPEARANCES = {
   solid: { color: 'onPrimary', background: 'primary' },
   tonal: { color: 'primary', background: 'surfaceVariant', icon: 'check' },
 };
@@ -21,8 +21,8 @@ export default function FilterChip({
   ...pressableProps
 }) {
   const { colors, shadows } = useTheme();
-  const look = isSelected ? SELECTED_LOOKS[variant] : UNSELECTED_LOOK;
-  const iconName = look.icon ?? icon;
+  const appearance = isSelected ? SELECTED_APPEARANCES[variant] : UNSELECTED_APPEARANCE;
+  const iconName = appearance.icon ?? icon;
   return (
     <PressableArea
       role={role}
@@ -35,11 +35,11 @@ export default function FilterChip({
         style={[
           styles.chip,
           shadows.card,
-          { backgroundColor: colors[look.background], borderColor: colors.outlineVariant },
+          { backgroundColor: colors[appearance.background], borderColor: colors.outlineVariant },
         ]}
       >
-        {iconName && <ThemedIcon name={iconName} size={18} color={look.color} />}
-        <ThemedText variant="label" color={look.color}>
+        {iconName && <ThemedIcon name={iconName} size={18} color={appearance.color} />}
+        <ThemedText variant="label" color={appearance.color}>
           {label}
         </ThemedText>
       </View>

@@ -9,7 +9,7 @@ import ThemedIcon from '../common/ThemedIcon';
 import ThemedText from '../common/ThemedText';
 import PriceText from './PriceText';
 
-const LOOKS = {
+const APPEARANCES = {
   best: { color: 'surface', background: 'success', border: 'success' },
   ranked: { color: 'onPrimary', background: 'primary', border: 'primary' },
   plain: { color: 'onSurface', background: 'surface', border: 'outline' },
@@ -18,7 +18,7 @@ const LOOKS = {
 // Above the unranked pills: a better rank covers a worse one, and the selection covers all.
 const SELECTED_Z_INDEX = 20;
 
-function getLookName({ price, isStale, rank, isCheapest }) {
+function getAppearanceName({ price, isStale, rank, isCheapest }) {
   if (!price || isStale) {
     return 'muted';
   }
@@ -35,8 +35,8 @@ export default function PriceMarker({ item, isSelected, onSelect }) {
   const { formatNumber } = useFormatters();
   const { MapMarker } = usePlatform().map;
   const { id, name, price, isStale, rank, isCheapest } = item;
-  const lookName = getLookName(item);
-  const { color, background, border } = LOOKS[lookName];
+  const appearanceName = getAppearanceName(item);
+  const { color, background, border } = APPEARANCES[appearanceName];
   const labelParts = [
     rank && t('fuel.rank', { rank }),
     isCheapest && t('fuel.cheapest'),
@@ -52,7 +52,7 @@ export default function PriceMarker({ item, isSelected, onSelect }) {
       position={item}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
       onPress={onSelect && (() => onSelect(id))}
-      contentKey={[price?.priceEur, rank, lookName, isSelected, dark, i18n.language].join()}
+      contentKey={[price?.priceEur, rank, appearanceName, isSelected, dark, i18n.language].join()}
       zIndex={isSelected ? SELECTED_Z_INDEX : restingZIndex}
     >
       <View style={[styles.halo, isSelected && { backgroundColor: colors.accent }]}>

@@ -8,7 +8,7 @@ import ListRow from '../common/ListRow';
 import StatusTag from '../common/StatusTag';
 import PriceText from './PriceText';
 
-const STATUS_LOOKS = {
+const STATUS_APPEARANCES = {
   pending: { tone: 'warning', icon: 'clock-outline' },
   published: { tone: 'success', icon: 'check' },
   deleted: { tone: 'error', icon: 'close' },
@@ -29,7 +29,10 @@ export default function PriceReportRow({ report, onPress }) {
             hasUnit={isSoldByWeight(report.fuelType)}
           />
           <View>
-            <StatusTag label={t(`fuel.reports.statuses.${report.status}`)} {...STATUS_LOOKS[report.status]} />
+            <StatusTag
+              label={t(`fuel.reports.statuses.${report.status}`)}
+              {...STATUS_APPEARANCES[report.status]}
+            />
           </View>
         </View>
       }

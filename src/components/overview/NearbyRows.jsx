@@ -8,7 +8,7 @@ import { resolveIsOpen } from '../../utils/openingState';
 import { parseDiscountPercent } from '../../utils/overview';
 import { getCategoryIcon } from '../../utils/partners';
 import { joinDetails } from '../../utils/text';
-import { TRAFFIC_EVENT_LOOKS } from '../../utils/trafficEvent';
+import { TRAFFIC_EVENT_APPEARANCES } from '../../utils/trafficEvent';
 import ListRow from '../common/ListRow';
 import StatusTag from '../common/StatusTag';
 
@@ -17,7 +17,7 @@ export function NearbyEventRow({ event }) {
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
   const { name, direction, delay } = useTrafficEventTexts(event);
-  const { icon, tone } = TRAFFIC_EVENT_LOOKS[event.type];
+  const { icon, tone } = TRAFFIC_EVENT_APPEARANCES[event.type];
   return (
     <ListRow
       icon={icon}

@@ -7,7 +7,7 @@ import OpeningStateText from '../common/OpeningStateText';
 import RowGroup from '../common/RowGroup';
 import SectionTitle from '../common/SectionTitle';
 import GarageRow from './GarageRow';
-import { PARKING_LOOKS } from './parkingLooks';
+import { PARKING_APPEARANCES } from './parkingAppearances';
 import ParkingVerdict from './ParkingVerdict';
 import ZoneRow from './ZoneRow';
 
@@ -29,7 +29,7 @@ export default function ParkingAnswerView({ answer }) {
             .map(bay => (
               <ListRow
                 key={bay.id}
-                icon={PARKING_LOOKS.residentsOnly.icon}
+                icon={PARKING_APPEARANCES.residentsOnly.icon}
                 tone="error"
                 title={t('parking.check.residentsBay', { distance: formatDistance(bay.distanceMeters) })}
                 subtitle={bay.name}

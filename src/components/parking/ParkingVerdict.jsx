@@ -10,7 +10,7 @@ import { formatDeadline } from '../../utils/zoneText';
 import IconTile from '../common/IconTile';
 import SurfaceCard from '../common/SurfaceCard';
 import ThemedText from '../common/ThemedText';
-import { PARKING_LOOKS } from './parkingLooks';
+import { PARKING_APPEARANCES } from './parkingAppearances';
 
 /** The one answer: the status, until when it holds, and the next time to act. */
 export default function ParkingVerdict({ answer }) {
@@ -20,7 +20,7 @@ export default function ParkingVerdict({ answer }) {
   const formatWeekTime = useWeekTimeFormatter();
   const { status, statusUntil, maxMinutes, dateTime, zone } = answer;
   const [deadline, laterDeadline] = listDeadlines(answer);
-  const { icon, tone } = PARKING_LOOKS[status ?? 'unknown'];
+  const { icon, tone } = PARKING_APPEARANCES[status ?? 'unknown'];
   const hasRule = status !== null && status !== 'unknown';
   const untilText = statusUntil && t('parking.check.until', { time: formatWeekTime(statusUntil) });
   const arrivalText = t('parking.check.arrival', { time: formatWeekTime(dateTime) });

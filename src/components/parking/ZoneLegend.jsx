@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../config/theme';
 import ThemedText from '../common/ThemedText';
-import { FILL_ALPHA, PARKING_LOOKS } from './parkingLooks';
+import { FILL_ALPHA, PARKING_APPEARANCES } from './parkingAppearances';
 
 const LEGEND_KINDS = ['fee', 'disc', 'residentsOnly'];
 
@@ -13,7 +13,7 @@ export default function ZoneLegend() {
   return (
     <View style={[styles.legend, shadows.card, { backgroundColor: colors.surface }]}>
       {LEGEND_KINDS.map(kind => {
-        const color = colors[PARKING_LOOKS[kind].mapColor];
+        const color = colors[PARKING_APPEARANCES[kind].mapColor];
         const swatchStyle =
           kind === 'residentsOnly'
             ? [styles.line, { backgroundColor: color }]

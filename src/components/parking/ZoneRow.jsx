@@ -6,14 +6,14 @@ import { joinDetails } from '../../utils/text';
 import { getZoneKind } from '../../utils/zones';
 import { getZoneTitle } from '../../utils/zoneText';
 import ListRow from '../common/ListRow';
-import { PARKING_LOOKS } from './parkingLooks';
+import { PARKING_APPEARANCES } from './parkingAppearances';
 
 function ZoneRow({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration } = useFormatters();
   const kind = getZoneKind(item);
-  const { icon, tone } = PARKING_LOOKS[kind];
+  const { icon, tone } = PARKING_APPEARANCES[kind];
   const stayText =
     item.maxMinutes && t('parking.maxStayShort', { duration: formatDuration(item.maxMinutes * 60) });
   return (

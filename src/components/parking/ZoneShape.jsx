@@ -1,12 +1,12 @@
 import { useTheme } from 'react-native-paper';
 import usePlatform from '../../hooks/usePlatform';
 import { getZoneKind, isLineGeometry, listGeometryParts } from '../../utils/zones';
-import { FILL_ALPHA, PARKING_LOOKS } from './parkingLooks';
+import { FILL_ALPHA, PARKING_APPEARANCES } from './parkingAppearances';
 
 export default function ZoneShape({ zone, isSelected }) {
   const { colors } = useTheme();
   const { MapPolygon, MapPolyline } = usePlatform().map;
-  const color = colors[PARKING_LOOKS[getZoneKind(zone)].mapColor];
+  const color = colors[PARKING_APPEARANCES[getZoneKind(zone)].mapColor];
   const fillAlpha = isSelected || zone.residentsOnly ? FILL_ALPHA.strong : FILL_ALPHA.normal;
 
   return listGeometryParts(zone.polygon).map((coordinates, index) =>

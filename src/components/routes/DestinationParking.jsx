@@ -8,7 +8,7 @@ import RowGroup from '../common/RowGroup';
 import SectionTitle from '../common/SectionTitle';
 import ThemedText from '../common/ThemedText';
 import GarageRow from '../parking/GarageRow';
-import { PARKING_LOOKS } from '../parking/parkingLooks';
+import { PARKING_APPEARANCES } from '../parking/parkingAppearances';
 
 /** The rule and the nearest garage of a ParkingAnswer for the time of arrival. */
 export default function DestinationParking({ parking }) {
@@ -17,7 +17,7 @@ export default function DestinationParking({ parking }) {
   const { formatDuration } = useFormatters();
   const formatWeekTime = useWeekTimeFormatter();
   const { status, statusUntil, maxMinutes, zone, dateTime, nearestGarage } = parking;
-  const { icon, tone } = PARKING_LOOKS[status ?? 'unknown'];
+  const { icon, tone } = PARKING_APPEARANCES[status ?? 'unknown'];
   const hasRule = status !== null && status !== 'unknown';
   const ruleText = joinDetails(
     statusUntil && t('parking.check.until', { time: formatWeekTime(statusUntil) }),

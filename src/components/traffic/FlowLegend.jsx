@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../config/theme';
-import { FLOW_LOOKS } from '../../utils/trafficFlow';
+import { FLOW_APPEARANCES } from '../../utils/trafficFlow';
 import ThemedText from '../common/ThemedText';
 
 export default function FlowLegend() {
@@ -10,7 +10,7 @@ export default function FlowLegend() {
   const { colors } = useTheme();
   return (
     <View style={styles.legend}>
-      {Object.entries(FLOW_LOOKS).map(([level, { color, width, isDashed }]) => {
+      {Object.entries(FLOW_APPEARANCES).map(([level, { color, width, isDashed }]) => {
         const strokeStyle = [styles.stroke, { height: width, backgroundColor: colors[color] }];
         return (
           <View key={level} style={styles.entry}>

@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import useTrafficEventTexts from '../../hooks/useTrafficEventTexts';
-import { TRAFFIC_EVENT_LOOKS } from '../../utils/trafficEvent';
+import { TRAFFIC_EVENT_APPEARANCES } from '../../utils/trafficEvent';
 import IconMarker from '../map/IconMarker';
 
 function TrafficEventMarker({ item: event, ...markerProps }) {
   const { title } = useTrafficEventTexts(event);
-  const { icon, markerColor, markerBackground } = TRAFFIC_EVENT_LOOKS[event.type];
+  const { icon, markerColor, markerBackground } = TRAFFIC_EVENT_APPEARANCES[event.type];
   return (
     <IconMarker
       item={event}

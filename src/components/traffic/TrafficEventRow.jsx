@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../config/theme';
 import useTrafficEventTexts from '../../hooks/useTrafficEventTexts';
 import { joinDetails } from '../../utils/text';
-import { TRAFFIC_EVENT_LOOKS } from '../../utils/trafficEvent';
+import { TRAFFIC_EVENT_APPEARANCES } from '../../utils/trafficEvent';
 import IconTile from '../common/IconTile';
 import PressableArea from '../common/PressableArea';
 import ThemedText from '../common/ThemedText';
@@ -11,7 +11,7 @@ import TrafficEventTag from './TrafficEventTag';
 
 export default function TrafficEventRow({ event, distanceText, onPress }) {
   const { name, subtype, direction, period } = useTrafficEventTexts(event);
-  const { icon, tone } = TRAFFIC_EVENT_LOOKS[event.type];
+  const { icon, tone } = TRAFFIC_EVENT_APPEARANCES[event.type];
   const description = event.description || subtype;
   return (
     <PressableArea onPress={onPress} style={styles.row}>

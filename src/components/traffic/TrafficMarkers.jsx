@@ -4,7 +4,7 @@ import useMapLayer from '../../hooks/useMapLayer';
 import usePlatform from '../../hooks/usePlatform';
 import useTrafficEvents from '../../hooks/useTrafficEvents';
 import useTrafficFlow from '../../hooks/useTrafficFlow';
-import { createFlowLines, FLOW_LOOKS } from '../../utils/trafficFlow';
+import { createFlowLines, FLOW_APPEARANCES } from '../../utils/trafficFlow';
 import ClusteredMarkers from '../map/ClusteredMarkers';
 import MemoizedItem from '../map/MemoizedItem';
 import TrafficEventMarker from './TrafficEventMarker';
@@ -18,7 +18,7 @@ export default function TrafficMarkers() {
   return (
     <>
       {lines.map(({ id, level, coordinates }) => {
-        const { color, width, isDashed } = FLOW_LOOKS[level];
+        const { color, width, isDashed } = FLOW_APPEARANCES[level];
         return (
           <MemoizedItem
             key={`${id} ${level}`}

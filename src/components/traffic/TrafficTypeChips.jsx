@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { TRAFFIC_EVENT_LOOKS } from '../../utils/trafficEvent';
+import { TRAFFIC_EVENT_APPEARANCES } from '../../utils/trafficEvent';
 import ChipRow from '../common/ChipRow';
 import FilterChip from '../common/FilterChip';
 
-const TYPE_CHOICES = [null, ...Object.keys(TRAFFIC_EVENT_LOOKS)];
+const TYPE_CHOICES = [null, ...Object.keys(TRAFFIC_EVENT_APPEARANCES)];
 
 /** A `type` of null stands for all types. */
 export default function TrafficTypeChips({ type, onChange, variant, style }) {

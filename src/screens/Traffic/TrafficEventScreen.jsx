@@ -24,7 +24,7 @@ import useTrafficEventTexts from '../../hooks/useTrafficEventTexts';
 import { trafficApi } from '../../services/trafficApi';
 import { selectStoredResponse } from '../../store/slices/responseCacheSlice';
 import { joinDetails } from '../../utils/text';
-import { TRAFFIC_EVENT_LOOKS } from '../../utils/trafficEvent';
+import { TRAFFIC_EVENT_APPEARANCES } from '../../utils/trafficEvent';
 import { decodeTrafficLine } from '../../utils/trafficFlow';
 
 /** Until its own request answers, the event comes from the stored list, so that it also opens offline. */
@@ -50,7 +50,7 @@ function TrafficEventDetail({ query }) {
   const openMap = useOpenMap();
   const { title, subtype, direction, delay, period } = useTrafficEventTexts(event);
   const distance = useDistanceText(event);
-  const { icon, tone, markerBackground } = TRAFFIC_EVENT_LOOKS[event.type];
+  const { icon, tone, markerBackground } = TRAFFIC_EVENT_APPEARANCES[event.type];
   const formatInstant = instant => `${formatDate(instant)}, ${formatTime(instant)}`;
 
   const marker = (

@@ -1,5 +1,5 @@
-/** The look of each parking status and kind of zone. `mapColor` is a colour role. */
-export const PARKING_LOOKS = {
+/** The appearance of each parking status and kind of zone. `mapColor` is a colour role. */
+export const PARKING_APPEARANCES = {
   free: { icon: 'check-circle', tone: 'success' },
   disc: { icon: 'clock-outline', tone: 'success', mapColor: 'flowFree' },
   fee: { icon: 'currency-eur', tone: 'primary', mapColor: 'accent' },
