@@ -1,7 +1,7 @@
 import { listTargetsWithinLimit, MAX_FAVOURITE_COUNT } from '../../src/utils/favourites';
 
 const createTargets = (targetType, count) =>
-  Array.from({ length: count }, (_, index) => ({ targetType, targetId: String(index) }));
+  Array.from({ length: count }, (unused, index) => ({ targetType, targetId: String(index) }));
 
 it('fills the free capacity with the oldest targets', () => {
   const savedTargets = createTargets('garage', MAX_FAVOURITE_COUNT - 2);

@@ -97,7 +97,7 @@ describe('favourites', () => {
 
   it("says that a guest's favourites exceed the account's limit", async () => {
     const { api } = await renderApp({ path: 'sign-in', storedState: createStoredFavourites('added') });
-    const items = Array.from({ length: 200 }, (_, index) => ({
+    const items = Array.from({ length: 200 }, (unused, index) => ({
       id: `favourite-${index}`,
       targetType: 'garage',
       targetId: `garage-${index}`,
