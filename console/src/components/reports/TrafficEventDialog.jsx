@@ -2,14 +2,14 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import useFormatters from '../../../../src/hooks/useFormatters';
-import { TRAFFIC_EVENT_LOOKS } from '../../../../src/utils/trafficEvent';
+import { TRAFFIC_EVENT_APPEARANCES } from '../../../../src/utils/trafficEvent';
 import FormDialog from '../form/FormDialog';
 import FormField from '../form/FormField';
 import TranslatedOptions from '../form/TranslatedOptions';
 import { moderationApi } from '../../services/moderationApi';
 import { trafficEventSchema } from '../../utils/formSchemas';
 
-const EVENT_TYPES = Object.keys(TRAFFIC_EVENT_LOOKS);
+const EVENT_TYPES = Object.keys(TRAFFIC_EVENT_APPEARANCES);
 const DURATIONS_MINUTES = [30, 60, 120, 240, 480, 1440, 4320, 10080];
 const MINUTES_PER_DAY = 1440;
 
