@@ -97,106 +97,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/abroad": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listAbroadCases"];
-        put?: never;
-        /** @description 403 membership_required or travel_cover_required, 409 case_already_open, 422 with the field code inside_austria. */
-        post: operations["requestHelpAbroad"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/abroad/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getAbroadCase"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/abroad/{id}/messages": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** @description 409 case_ended. */
-        post: operations["sendAbroadMessage"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/abroad": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listStaffAbroadCases"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/abroad/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getStaffAbroadCase"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        /** @description 409 case_changed, case_ended or state_not_forward. */
-        patch: operations["updateStaffAbroadCase"];
-        trace?: never;
-    };
-    "/staff/abroad/{id}/messages": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** @description 409 case_ended. */
-        post: operations["sendStaffAbroadMessage"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/auth/signup": {
         parameters: {
             query?: never;
@@ -330,322 +230,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/breakdown": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listBreakdownCases"];
-        put?: never;
-        /** @description 403 membership_required, 409 case_already_open, 422 with the field code outside_austria or location_required. */
-        post: operations["requestBreakdownHelp"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/breakdown/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getBreakdownCase"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        /** @description 409 case_not_correctable once the patrol has arrived. */
-        patch: operations["correctBreakdownCase"];
-        trace?: never;
-    };
-    "/breakdown/{id}/cancel": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** @description 409 case_not_cancellable once the patrol has arrived. */
-        post: operations["cancelBreakdownCase"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/chargers": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listChargers"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/chargers/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getCharger"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/breakdown": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listStaffBreakdownCases"];
-        put?: never;
-        /** @description Opens a case for a member who phones. Takes vehicleId or vehicle. 409 case_already_open. */
-        post: operations["openStaffBreakdownCase"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/breakdown/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getStaffBreakdownCase"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        /** @description 409 case_changed, case_ended or state_not_forward. */
-        patch: operations["updateStaffBreakdownCase"];
-        trace?: never;
-    };
-    "/staff/breakdown/{id}/cancel": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** @description 409 case_changed or case_ended. */
-        post: operations["cancelStaffBreakdownCase"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/me/favourites": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listFavourites"];
-        put?: never;
-        /** @description At most 200 per user. Adding a target twice returns the first entry. */
-        post: operations["addFavourite"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        /** @description Applies the changes that a device made offline or as a guest. Repeating it changes nothing. */
-        patch: operations["syncFavourites"];
-        trace?: never;
-    };
-    "/me/favourites/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        post?: never;
-        delete: operations["removeFavourite"];
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/favourites/summaries": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** @description Reads only; a POST keeps the list out of the URL. Saved routes come from /me/routes. */
-        post: operations["listFavouriteSummaries"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/fuel": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listFuelStations"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/fuel/cheapest": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listCheapestFuelStations"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/fuel/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getFuelStation"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/fuel/{id}/detour": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** @description Compares a fill at this station with one at the open station nearest to the position. */
-        get: operations["getFuelDetour"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/garages": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listGarages"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/garages/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getGarage"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/geocode": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** @description Finds towns, streets, house numbers, landmarks and stops as the user types. Equally good matches are ordered nearest first when both lat and lng are given. Answers 503 no_data before any OSM or GTFS import. */
-        get: operations["searchLocations"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/geocode/reverse": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** @description Names a position by its house, road or town. On a motorway it names the road. */
-        get: operations["describePosition"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/me/vehicles": {
         parameters: {
             query?: never;
@@ -762,6 +346,57 @@ export interface paths {
         patch: operations["updateNewsletter"];
         trace?: never;
     };
+    "/me/favourites": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listFavourites"];
+        put?: never;
+        /** @description At most 200 per user. Adding a target twice returns the first entry. */
+        post: operations["addFavourite"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** @description Applies the changes that a device made offline or as a guest. Repeating it changes nothing. */
+        patch: operations["syncFavourites"];
+        trace?: never;
+    };
+    "/me/favourites/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["removeFavourite"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/favourites/summaries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Reads only; a POST keeps the list out of the URL. Saved routes come from /me/routes. */
+        post: operations["listFavouriteSummaries"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/overview": {
         parameters: {
             query?: never;
@@ -788,6 +423,369 @@ export interface paths {
         };
         /** @description What lies on the car route that /routes returns for the same ends. A route that cannot be found answers 422 with the field code no_route or outside_area; a server without street data answers 503 routing_unavailable. */
         get: operations["getCarRouteInfo"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/fuel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listFuelStations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/fuel/cheapest": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listCheapestFuelStations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/fuel/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getFuelStation"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/fuel/{id}/detour": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Compares a fill at this station with one at the open station nearest to the position. */
+        get: operations["getFuelDetour"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/reporter": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** @description Answers 403 `reporter_rights_withdrawn` after staff have withdrawn the user's rights. */
+        put: operations["registerReporter"];
+        post?: never;
+        delete: operations["unregisterReporter"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/price-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listOwnPriceReports"];
+        put?: never;
+        /** @description For reporters. Allows one report per user, station and fuel in 30 minutes. */
+        post: operations["createPriceReport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/price-reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listPriceReportQueue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/price-reports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete: operations["deletePriceReport"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/price-reports/{id}/publish": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description Answers 409 `report_deleted` for a deleted report. */
+        post: operations["publishPriceReport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/breakdown": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listBreakdownCases"];
+        put?: never;
+        /** @description 403 membership_required, 409 case_already_open, 422 with the field code outside_austria or location_required. */
+        post: operations["requestBreakdownHelp"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/breakdown/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getBreakdownCase"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** @description 409 case_not_correctable once the patrol has arrived. */
+        patch: operations["correctBreakdownCase"];
+        trace?: never;
+    };
+    "/breakdown/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description 409 case_not_cancellable once the patrol has arrived. */
+        post: operations["cancelBreakdownCase"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/abroad": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listAbroadCases"];
+        put?: never;
+        /** @description 403 membership_required or travel_cover_required, 409 case_already_open, 422 with the field code inside_austria. */
+        post: operations["requestHelpAbroad"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/abroad/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getAbroadCase"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/abroad/{id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description 409 case_ended. */
+        post: operations["sendAbroadMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/abroad": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listStaffAbroadCases"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/abroad/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getStaffAbroadCase"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** @description 409 case_changed, case_ended or state_not_forward. */
+        patch: operations["updateStaffAbroadCase"];
+        trace?: never;
+    };
+    "/staff/abroad/{id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description 409 case_ended. */
+        post: operations["sendStaffAbroadMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chargers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listChargers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/chargers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getCharger"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/garages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listGarages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/garages/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getGarage"];
         put?: never;
         post?: never;
         delete?: never;
@@ -924,288 +922,6 @@ export interface paths {
         head?: never;
         /** @description Enabling a 21st alert gives 409 partner_alert_limit. lastFiredAt only moves forward, at most to now. */
         patch: operations["updatePartnerAlert"];
-        trace?: never;
-    };
-    "/me/reporter": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        /** @description Answers 403 `reporter_rights_withdrawn` after staff have withdrawn the user's rights. */
-        put: operations["registerReporter"];
-        post?: never;
-        delete: operations["unregisterReporter"];
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/price-reports": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listOwnPriceReports"];
-        put?: never;
-        /** @description For reporters. Allows one report per user, station and fuel in 30 minutes. */
-        post: operations["createPriceReport"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/price-reports": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listPriceReportQueue"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/price-reports/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        post?: never;
-        delete: operations["deletePriceReport"];
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/price-reports/{id}/publish": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        /** @description Answers 409 `report_deleted` for a deleted report. */
-        post: operations["publishPriceReport"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/routes": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** @description Public transport is searched for 24 hours from departAt. Answers 503 routing_busy when the queue is full. */
-        get: operations["planRoutes"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/departures": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listDepartures"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/me/routes": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["listSavedRoutes"];
-        put?: never;
-        /** @description At most 50 per user (409 saved_route_limit). The same ends and modes again return the existing route. */
-        post: operations["saveRoute"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/me/routes/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getSavedRoute"];
-        put?: never;
-        post?: never;
-        delete: operations["deleteSavedRoute"];
-        options?: never;
-        head?: never;
-        patch: operations["renameSavedRoute"];
-        trace?: never;
-    };
-    "/staff/members": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** @description Matches a name, the start of a member number, e-mail address or plate, or a whole phone number. */
-        get: operations["searchMembers"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/members/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** @description id is a member number or a user ID. */
-        get: operations["getMember"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        /** @description An account without a membership needs an unused memberNumber. A new email moves the record to the account with that address. */
-        patch: operations["updateMembership"];
-        trace?: never;
-    };
-    "/staff/members/{id}/reporter-rights": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        /** @description Withdraws reporter rights, or allows the user to register again. */
-        put: operations["setReporterBlock"];
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/members/{id}/products": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        post: operations["addProduct"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/members/{id}/products/{productId}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put: operations["replaceProduct"];
-        post?: never;
-        delete: operations["removeProduct"];
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/staff/members/{id}/family-members/{familyMemberId}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get?: never;
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch: operations["setFamilyCover"];
-        trace?: never;
-    };
-    "/staff/config": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getStaffConfig"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        /** @description null or an empty text clears a value. */
-        patch: operations["updateRemoteConfig"];
-        trace?: never;
-    };
-    "/staff/data-status": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        get: operations["getDataStatus"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
         trace?: never;
     };
     "/traffic": {
@@ -1360,6 +1076,290 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/geocode": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Finds towns, streets, house numbers, landmarks and stops as the user types. Equally good matches are ordered nearest first when both lat and lng are given. Answers 503 no_data before any OSM or GTFS import. */
+        get: operations["searchLocations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/geocode/reverse": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Names a position by its house, road or town. On a motorway it names the road. */
+        get: operations["describePosition"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/routes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Public transport is searched for 24 hours from departAt. Answers 503 routing_busy when the queue is full. */
+        get: operations["planRoutes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/departures": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listDepartures"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/routes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listSavedRoutes"];
+        put?: never;
+        /** @description At most 50 per user (409 saved_route_limit). The same ends and modes again return the existing route. */
+        post: operations["saveRoute"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/routes/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getSavedRoute"];
+        put?: never;
+        post?: never;
+        delete: operations["deleteSavedRoute"];
+        options?: never;
+        head?: never;
+        patch: operations["renameSavedRoute"];
+        trace?: never;
+    };
+    "/staff/breakdown": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["listStaffBreakdownCases"];
+        put?: never;
+        /** @description Opens a case for a member who phones. Takes vehicleId or vehicle. 409 case_already_open. */
+        post: operations["openStaffBreakdownCase"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/breakdown/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getStaffBreakdownCase"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** @description 409 case_changed, case_ended or state_not_forward. */
+        patch: operations["updateStaffBreakdownCase"];
+        trace?: never;
+    };
+    "/staff/breakdown/{id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** @description 409 case_changed or case_ended. */
+        post: operations["cancelStaffBreakdownCase"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description Matches a name, the start of a member number, e-mail address or plate, or a whole phone number. */
+        get: operations["searchMembers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/members/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description id is a member number or a user ID. */
+        get: operations["getMember"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** @description An account without a membership needs an unused memberNumber. A new email moves the record to the account with that address. */
+        patch: operations["updateMembership"];
+        trace?: never;
+    };
+    "/staff/members/{id}/reporter-rights": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** @description Withdraws reporter rights, or allows the user to register again. */
+        put: operations["setReporterBlock"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/members/{id}/products": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post: operations["addProduct"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/members/{id}/products/{productId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put: operations["replaceProduct"];
+        post?: never;
+        delete: operations["removeProduct"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/staff/members/{id}/family-members/{familyMemberId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch: operations["setFamilyCover"];
+        trace?: never;
+    };
+    "/staff/config": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getStaffConfig"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** @description null or an empty text clears a value. */
+        patch: operations["updateRemoteConfig"];
+        trace?: never;
+    };
+    "/staff/data-status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get: operations["getDataStatus"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -1397,79 +1397,6 @@ export interface components {
             action: string;
             detail: string | null;
             createdAt: components["schemas"]["Instant"];
-        };
-        /** @enum {string} */
-        AbroadSituation: "breakdown" | "accident" | "illness" | "theft" | "other";
-        /** @enum {string} */
-        AbroadState: "open" | "handled" | "closed";
-        AbroadRequest: {
-            /** @description ISO 3166-1 alpha-2 */
-            country: string;
-            situation: components["schemas"]["AbroadSituation"];
-            hasInjuries: boolean;
-            isDrivable: boolean;
-            phone: components["schemas"]["CallbackPhone"];
-            lat?: components["schemas"]["Latitude"];
-            lng?: components["schemas"]["Longitude"];
-        };
-        AbroadMessageInput: {
-            text: string;
-        };
-        StaffAbroadUpdate: {
-            state: components["schemas"]["AbroadState"];
-            expectedVersion?: components["schemas"]["ExpectedVersion"];
-        };
-        AbroadMessage: {
-            id: string;
-            caseId: string;
-            /** @enum {string} */
-            sender: "user" | "agent" | "system";
-            /** @description Set for an agent. */
-            senderName: string | null;
-            /** @description Set for a system message, which clients translate. One of open, corrected, handled and closed. */
-            code: string | null;
-            text: string;
-            idempotencyKey: string | null;
-            sentAt: components["schemas"]["Instant"];
-        };
-        AbroadCase: {
-            id: string;
-            /** @description A short code to read out. */
-            reference: string;
-            userId: string;
-            idempotencyKey: string | null;
-            country: string;
-            situation: components["schemas"]["AbroadSituation"];
-            hasInjuries: boolean;
-            isDrivable: boolean;
-            phone: string;
-            lat: number | null;
-            lng: number | null;
-            state: components["schemas"]["AbroadState"];
-            messages: components["schemas"]["AbroadMessage"][];
-            /** @description Increases with every change and every message. */
-            version: number;
-            createdAt: components["schemas"]["Instant"];
-            updatedAt: components["schemas"]["Instant"];
-            /**
-             * Format: date-time
-             * @description Null until the case is closed.
-             */
-            endedAt: string | null;
-        };
-        StaffAbroadCase: components["schemas"]["AbroadCase"] & {
-            member: components["schemas"]["CaseMember"];
-            vehicles: components["schemas"]["Vehicle"][];
-            /** @description No agent has written since the member last did. */
-            isAwaitingReply: boolean;
-            /** @description Actions are replied, handled and closed. */
-            staffActions: components["schemas"]["StaffAction"][];
-        };
-        AbroadCaseList: {
-            items: components["schemas"]["AbroadCase"][];
-        };
-        StaffAbroadCaseList: {
-            items: components["schemas"]["StaffAbroadCase"][];
         };
         EmailInput: string;
         NameInput: string;
@@ -1537,6 +1464,248 @@ export interface components {
                     [key: string]: unknown;
                 }[];
             };
+        };
+        /** @enum {string} */
+        VehicleFuelType: "diesel" | "super95" | "super100" | "lpg" | "cng" | "electric" | "other";
+        Vehicle: {
+            id: string;
+            plate: string;
+            make: string;
+            model: string;
+            fuelType: components["schemas"]["VehicleFuelType"];
+            year: number | null;
+            /** @description YYYY-MM */
+            inspectionMonth: string | null;
+        };
+        VehicleChanges: {
+            plate?: string;
+            make?: string;
+            model?: string;
+            fuelType?: components["schemas"]["VehicleFuelType"];
+            /** @description At most next year. */
+            year?: number | null;
+            inspectionMonth?: string | null;
+        };
+        NewVehicle: components["schemas"]["VehicleChanges"] & Record<string, never>;
+        FamilyMember: {
+            id: string;
+            firstName: string;
+            /** Format: date */
+            birthDate: string;
+            /**
+             * Format: date
+             * @description Set by the club.
+             */
+            coveredUntil: string | null;
+        };
+        FamilyMemberChanges: {
+            firstName?: components["schemas"]["NameInput"];
+            /**
+             * Format: date
+             * @description From 1900 until today in Vienna.
+             */
+            birthDate?: string;
+        };
+        NewFamilyMember: components["schemas"]["FamilyMemberChanges"] & Record<string, never>;
+        Product: {
+            id: string;
+            type: string;
+            name: string;
+            description: string | null;
+            /** Format: date */
+            validFrom: string | null;
+            /** Format: date */
+            validUntil: string | null;
+        };
+        Newsletter: {
+            id: string;
+            /** @enum {string} */
+            topic: "club" | "traffic" | "travel" | "offers";
+            subscribed: boolean;
+        };
+        NewsletterChanges: {
+            subscribed: boolean;
+        };
+        /** @description Has the one property that targetType names. */
+        FavouriteSummary: {
+            targetType: components["schemas"]["FavouriteTargetType"];
+            targetId: string;
+            station?: components["schemas"]["FuelStationSummary"];
+            garage?: components["schemas"]["Garage"];
+            charger?: components["schemas"]["Charger"];
+            partner?: components["schemas"]["PartnerBranch"];
+        };
+        /** @enum {string} */
+        FavouriteTargetType: "station" | "garage" | "partner" | "route" | "charger";
+        FavouriteTarget: {
+            targetType: components["schemas"]["FavouriteTargetType"];
+            targetId: components["schemas"]["Id"];
+        };
+        FavouriteTargets: components["schemas"]["FavouriteTarget"][];
+        FavouriteChanges: {
+            added: components["schemas"]["FavouriteTargets"];
+            removed: components["schemas"]["FavouriteTargets"];
+        };
+        Favourite: {
+            id: string;
+            targetType: components["schemas"]["FavouriteTargetType"];
+            targetId: string;
+            createdAt: components["schemas"]["Instant"];
+        };
+        Overview: {
+            /** @description The requested position, so that a stored response tells where it applies. */
+            position: {
+                lat: components["schemas"]["Latitude"];
+                lng: components["schemas"]["Longitude"];
+            };
+            /** @description Town and district, such as "Wien, Landstraße". */
+            locality: string | null;
+            /** @description The cheapest station within 10 km that is open and has a fresh price. */
+            fuelStation: components["schemas"]["RecommendedFuelStation"] | (never | null);
+            charger: components["schemas"]["NearbyCharger"] | (never | null);
+            garage: components["schemas"]["NearbyGarage"] | (never | null);
+            /** @description The nearest three started events within 25 km. */
+            trafficEvents: components["schemas"]["TrafficEvent"][];
+            /** @description The nearest two within 10 km. */
+            partners: components["schemas"]["NearbyPartnerBranch"][];
+            /** @description The fields that are null or empty because of a server fault. */
+            failedFields: ("locality" | "fuelStation" | "charger" | "garage" | "trafficEvents" | "partners")[];
+        };
+        CarRouteInfo: {
+            /** @description Events within 1 km of the route that are in effect during the drive, in driving order. */
+            trafficEvents: components["schemas"]["TrafficEvent"][];
+            /** @description The sum of the reported delays on the route's own road and direction, which `parking` adds to the arrival time. It is 0 for a departure more than an hour ahead. */
+            delaySeconds: number;
+            /** @description The cheapest three within 1 km of the route that have a fresh price and are open when the car passes. */
+            fuelStations: (components["schemas"]["RankedFuelStation"] & {
+                /** @description Along the route from its start. */
+                alongMeters: number;
+            })[];
+            parking: components["schemas"]["ParkingAnswer"];
+        };
+        OpeningState: {
+            /** @description Null when the hours are unknown. */
+            isOpen: boolean | null;
+            /**
+             * Format: date-time
+             * @description Null when nothing changes within 8 days.
+             */
+            nextChangeAt: string | null;
+        };
+        OpeningHours: components["schemas"]["OpeningState"] & {
+            /** @description Seven days from today in Vienna. Empty when the hours are unknown. */
+            days: components["schemas"]["OpeningDay"][];
+        };
+        OpeningDay: {
+            /** Format: date */
+            date: string;
+            isHoliday: boolean;
+            intervals: {
+                /** @description HH:mm in Vienna */
+                from: string;
+                /** @description HH:mm in Vienna, at most 24:00 */
+                to: string;
+                /** @description Possibly open, as in "by appointment". */
+                isUnknown: boolean;
+            }[];
+        };
+        /** @enum {string} */
+        FuelType: "diesel" | "super95" | "super100" | "lpg" | "cng";
+        /** @description Per litre, or per kilogram for CNG. A price older than 7 days is not returned. */
+        FuelPrice: {
+            fuelType: components["schemas"]["FuelType"];
+            priceEur: number;
+            /** @enum {string} */
+            source: "official" | "user";
+            reportedAt: components["schemas"]["Instant"];
+        };
+        /** @description The price changes of the last 7 days, oldest first. The first entry may be older; it was in effect at the start. */
+        FuelPriceHistory: {
+            priceEur: number;
+            reportedAt: components["schemas"]["Instant"];
+        }[];
+        FuelStationIdentity: {
+            id: string;
+            name: string;
+            brand: string | null;
+            lat: components["schemas"]["Latitude"];
+            lng: components["schemas"]["Longitude"];
+        };
+        FuelStation: components["schemas"]["FuelStationIdentity"] & {
+            /** @description OpenStreetMap syntax. */
+            openingHours: string | null;
+            prices: components["schemas"]["FuelPrice"][];
+        };
+        FuelStationSummary: components["schemas"]["FuelStation"] & components["schemas"]["OpeningState"] & {
+            address: string | null;
+        };
+        FuelStationDetail: components["schemas"]["FuelStationSummary"] & {
+            hours: components["schemas"]["OpeningHours"];
+            /** @description By fuel type, for each fuel in `prices`. */
+            priceHistories: {
+                [key: string]: components["schemas"]["FuelPriceHistory"];
+            };
+        };
+        RankedFuelStation: components["schemas"]["FuelStationIdentity"] & components["schemas"]["OpeningState"] & {
+            address: string | null;
+            /** @description In a straight line from the position or the route. */
+            distanceMeters: number;
+            price: components["schemas"]["FuelPrice"];
+        };
+        RecommendedFuelStation: components["schemas"]["RankedFuelStation"] & {
+            /** @description Negative below the average within 10 km. */
+            differenceToAverageEur: number;
+            priceHistory: components["schemas"]["FuelPriceHistory"];
+        };
+        FuelDetour: {
+            /** @description Among the stations with a fresh price for the fuel. */
+            isNearestOpen: boolean;
+            /** @description Null when the street data gives no car route. */
+            drive: {
+                distanceMeters: number;
+                durationSeconds: number;
+                arriveAt: components["schemas"]["Instant"];
+                /** @description Null when the hours are unknown. */
+                isOpenOnArrival: boolean | null;
+            } | null;
+            /** @description Null without a drive, a price, or another open station that is nearer and within 10 km. */
+            comparison: {
+                nearestStation: components["schemas"]["RankedFuelStation"];
+                /** @description There and back. */
+                extraDistanceMeters: number;
+                priceSavingEur: number;
+                detourCostEur: number;
+                /** @description Negative when the detour costs more than it saves. */
+                netSavingEur: number;
+            } | null;
+        };
+        /** @enum {string} */
+        ReportableFuelType: "super100" | "lpg" | "cng";
+        /** @enum {string} */
+        PriceReportStatus: "pending" | "published" | "deleted";
+        PriceReport: {
+            id: string;
+            userId: string;
+            stationId: string;
+            stationName: string;
+            stationAddress: string | null;
+            fuelType: components["schemas"]["ReportableFuelType"];
+            priceEur: number;
+            status: components["schemas"]["PriceReportStatus"];
+            createdAt: components["schemas"]["Instant"];
+            publishAt: components["schemas"]["Instant"];
+        };
+        StaffPriceReport: components["schemas"]["PriceReport"] & {
+            reporterName: string;
+            reporterEmail: string;
+            /** @description Of the other stations within 25 km when the report came in. Null if none had a price. */
+            localMedianEur: number | null;
+            /** @description Negative below the median. */
+            deviationPercent: number | null;
+            /** @description More than 15 % from the median. */
+            isOutlier: boolean;
+            /** @description The actions are `publish` and `delete`. */
+            staffActions: components["schemas"]["StaffAction"][];
         };
         /** @enum {string} */
         BreakdownCategory: "battery" | "tyre" | "engine" | "lockout" | "fuel" | "other";
@@ -1619,6 +1788,79 @@ export interface components {
         BreakdownCaseList: {
             items: components["schemas"]["BreakdownCase"][];
         };
+        /** @enum {string} */
+        AbroadSituation: "breakdown" | "accident" | "illness" | "theft" | "other";
+        /** @enum {string} */
+        AbroadState: "open" | "handled" | "closed";
+        AbroadRequest: {
+            /** @description ISO 3166-1 alpha-2 */
+            country: string;
+            situation: components["schemas"]["AbroadSituation"];
+            hasInjuries: boolean;
+            isDrivable: boolean;
+            phone: components["schemas"]["CallbackPhone"];
+            lat?: components["schemas"]["Latitude"];
+            lng?: components["schemas"]["Longitude"];
+        };
+        AbroadMessageInput: {
+            text: string;
+        };
+        StaffAbroadUpdate: {
+            state: components["schemas"]["AbroadState"];
+            expectedVersion?: components["schemas"]["ExpectedVersion"];
+        };
+        AbroadMessage: {
+            id: string;
+            caseId: string;
+            /** @enum {string} */
+            sender: "user" | "agent" | "system";
+            /** @description Set for an agent. */
+            senderName: string | null;
+            /** @description Set for a system message, which clients translate. One of open, corrected, handled and closed. */
+            code: string | null;
+            text: string;
+            idempotencyKey: string | null;
+            sentAt: components["schemas"]["Instant"];
+        };
+        AbroadCase: {
+            id: string;
+            /** @description A short code to read out. */
+            reference: string;
+            userId: string;
+            idempotencyKey: string | null;
+            country: string;
+            situation: components["schemas"]["AbroadSituation"];
+            hasInjuries: boolean;
+            isDrivable: boolean;
+            phone: string;
+            lat: number | null;
+            lng: number | null;
+            state: components["schemas"]["AbroadState"];
+            messages: components["schemas"]["AbroadMessage"][];
+            /** @description Increases with every change and every message. */
+            version: number;
+            createdAt: components["schemas"]["Instant"];
+            updatedAt: components["schemas"]["Instant"];
+            /**
+             * Format: date-time
+             * @description Null until the case is closed.
+             */
+            endedAt: string | null;
+        };
+        StaffAbroadCase: components["schemas"]["AbroadCase"] & {
+            member: components["schemas"]["CaseMember"];
+            vehicles: components["schemas"]["Vehicle"][];
+            /** @description No agent has written since the member last did. */
+            isAwaitingReply: boolean;
+            /** @description Actions are replied, handled and closed. */
+            staffActions: components["schemas"]["StaffAction"][];
+        };
+        AbroadCaseList: {
+            items: components["schemas"]["AbroadCase"][];
+        };
+        StaffAbroadCaseList: {
+            items: components["schemas"]["StaffAbroadCase"][];
+        };
         Charger: {
             id: components["schemas"]["Id"];
             name: string | null;
@@ -1637,162 +1879,6 @@ export interface components {
             pointCount: number | null;
             openingHours: string | null;
             hours: components["schemas"]["OpeningHours"];
-        };
-        /** @description The version on the sender's screen. Another version gives 409 case_changed. */
-        ExpectedVersion: number;
-        StaffBreakdownRequest: {
-            memberNumber: components["schemas"]["Id"];
-            vehicleId?: components["schemas"]["Id"];
-            vehicle?: {
-                plate: string;
-                make?: string;
-                model?: string;
-            };
-            category: components["schemas"]["BreakdownCategory"];
-            lat?: components["schemas"]["Latitude"];
-            lng?: components["schemas"]["Longitude"];
-            locationDescription?: components["schemas"]["LocationDescription"];
-            phone: components["schemas"]["CallbackPhone"];
-            note?: components["schemas"]["BreakdownNote"];
-        };
-        StaffBreakdownUpdate: {
-            state?: components["schemas"]["BreakdownState"];
-            /** Format: date-time */
-            etaAt?: string | null;
-            patrolPosition?: {
-                lat: components["schemas"]["Latitude"];
-                lng: components["schemas"]["Longitude"];
-            } | null;
-            expectedVersion?: components["schemas"]["ExpectedVersion"];
-        };
-        StaffBreakdownCancellation: {
-            /** @description The member sees it. */
-            reason: string;
-            expectedVersion?: components["schemas"]["ExpectedVersion"];
-        };
-        CaseMember: {
-            memberNumber: string | null;
-            displayName: string;
-            familyMembers: {
-                firstName: string;
-                /** Format: date */
-                birthDate: string;
-                /** Format: date */
-                coveredUntil: string | null;
-            }[];
-        };
-        StaffBreakdownCase: components["schemas"]["BreakdownCase"] & {
-            member: components["schemas"]["CaseMember"];
-            dispatcherName: string | null;
-            /** @description The member's 50 latest corrections, oldest first. A position reads "lat, lng". */
-            corrections: {
-                /** @enum {string} */
-                field: "position" | "locationDescription" | "phone" | "note" | "category" | "vehicle";
-                previousValue: string | null;
-                value: string | null;
-                createdAt: components["schemas"]["Instant"];
-            }[];
-            /** @description Actions are opened, a state's name, etaChanged (detail is the instant) and patrolMoved. */
-            staffActions: components["schemas"]["StaffAction"][];
-        };
-        StaffBreakdownCaseList: {
-            items: components["schemas"]["StaffBreakdownCase"][];
-        };
-        /** @description Has the one property that targetType names. */
-        FavouriteSummary: {
-            targetType: components["schemas"]["FavouriteTargetType"];
-            targetId: string;
-            station?: components["schemas"]["FuelStationSummary"];
-            garage?: components["schemas"]["Garage"];
-            charger?: components["schemas"]["Charger"];
-            partner?: components["schemas"]["PartnerBranch"];
-        };
-        /** @enum {string} */
-        FavouriteTargetType: "station" | "garage" | "partner" | "route" | "charger";
-        FavouriteTarget: {
-            targetType: components["schemas"]["FavouriteTargetType"];
-            targetId: components["schemas"]["Id"];
-        };
-        FavouriteTargets: components["schemas"]["FavouriteTarget"][];
-        FavouriteChanges: {
-            added: components["schemas"]["FavouriteTargets"];
-            removed: components["schemas"]["FavouriteTargets"];
-        };
-        Favourite: {
-            id: string;
-            targetType: components["schemas"]["FavouriteTargetType"];
-            targetId: string;
-            createdAt: components["schemas"]["Instant"];
-        };
-        /** @enum {string} */
-        FuelType: "diesel" | "super95" | "super100" | "lpg" | "cng";
-        /** @description Per litre, or per kilogram for CNG. A price older than 7 days is not returned. */
-        FuelPrice: {
-            fuelType: components["schemas"]["FuelType"];
-            priceEur: number;
-            /** @enum {string} */
-            source: "official" | "user";
-            reportedAt: components["schemas"]["Instant"];
-        };
-        /** @description The price changes of the last 7 days, oldest first. The first entry may be older; it was in effect at the start. */
-        FuelPriceHistory: {
-            priceEur: number;
-            reportedAt: components["schemas"]["Instant"];
-        }[];
-        FuelStationIdentity: {
-            id: string;
-            name: string;
-            brand: string | null;
-            lat: components["schemas"]["Latitude"];
-            lng: components["schemas"]["Longitude"];
-        };
-        FuelStation: components["schemas"]["FuelStationIdentity"] & {
-            /** @description OpenStreetMap syntax. */
-            openingHours: string | null;
-            prices: components["schemas"]["FuelPrice"][];
-        };
-        FuelStationSummary: components["schemas"]["FuelStation"] & components["schemas"]["OpeningState"] & {
-            address: string | null;
-        };
-        FuelStationDetail: components["schemas"]["FuelStationSummary"] & {
-            hours: components["schemas"]["OpeningHours"];
-            /** @description By fuel type, for each fuel in `prices`. */
-            priceHistories: {
-                [key: string]: components["schemas"]["FuelPriceHistory"];
-            };
-        };
-        RankedFuelStation: components["schemas"]["FuelStationIdentity"] & components["schemas"]["OpeningState"] & {
-            address: string | null;
-            /** @description In a straight line from the position or the route. */
-            distanceMeters: number;
-            price: components["schemas"]["FuelPrice"];
-        };
-        RecommendedFuelStation: components["schemas"]["RankedFuelStation"] & {
-            /** @description Negative below the average within 10 km. */
-            differenceToAverageEur: number;
-            priceHistory: components["schemas"]["FuelPriceHistory"];
-        };
-        FuelDetour: {
-            /** @description Among the stations with a fresh price for the fuel. */
-            isNearestOpen: boolean;
-            /** @description Null when the street data gives no car route. */
-            drive: {
-                distanceMeters: number;
-                durationSeconds: number;
-                arriveAt: components["schemas"]["Instant"];
-                /** @description Null when the hours are unknown. */
-                isOpenOnArrival: boolean | null;
-            } | null;
-            /** @description Null without a drive, a price, or another open station that is nearer and within 10 km. */
-            comparison: {
-                nearestStation: components["schemas"]["RankedFuelStation"];
-                /** @description There and back. */
-                extraDistanceMeters: number;
-                priceSavingEur: number;
-                detourCostEur: number;
-                /** @description Negative when the detour costs more than it saves. */
-                netSavingEur: number;
-            } | null;
         };
         Garage: {
             id: components["schemas"]["Id"];
@@ -1813,139 +1899,6 @@ export interface components {
         };
         GarageDetail: components["schemas"]["Garage"] & {
             hours: components["schemas"]["OpeningHours"];
-        };
-        GeocodeResults: {
-            items: components["schemas"]["GeocodeResult"][];
-        };
-        GeocodeResult: {
-            /** @enum {string} */
-            type: "town" | "street" | "motorway" | "address" | "landmark" | "stop";
-            /** @description The name with its town, such as "Erdbergstraße 54, Wien". */
-            label: string;
-            /** @description Such as "Erdbergstraße 54" or "A23 Südosttangente". */
-            name: string;
-            /** @description Town and district, such as "Wien, Landstraße". */
-            locality: string | null;
-            lat: components["schemas"]["Latitude"];
-            lng: components["schemas"]["Longitude"];
-            /** @description From lat and lng of the request, if given. */
-            distanceMeters: number | null;
-        };
-        /** @enum {string} */
-        VehicleFuelType: "diesel" | "super95" | "super100" | "lpg" | "cng" | "electric" | "other";
-        Vehicle: {
-            id: string;
-            plate: string;
-            make: string;
-            model: string;
-            fuelType: components["schemas"]["VehicleFuelType"];
-            year: number | null;
-            /** @description YYYY-MM */
-            inspectionMonth: string | null;
-        };
-        VehicleChanges: {
-            plate?: string;
-            make?: string;
-            model?: string;
-            fuelType?: components["schemas"]["VehicleFuelType"];
-            /** @description At most next year. */
-            year?: number | null;
-            inspectionMonth?: string | null;
-        };
-        NewVehicle: components["schemas"]["VehicleChanges"] & Record<string, never>;
-        FamilyMember: {
-            id: string;
-            firstName: string;
-            /** Format: date */
-            birthDate: string;
-            /**
-             * Format: date
-             * @description Set by the club.
-             */
-            coveredUntil: string | null;
-        };
-        FamilyMemberChanges: {
-            firstName?: components["schemas"]["NameInput"];
-            /**
-             * Format: date
-             * @description From 1900 until today in Vienna.
-             */
-            birthDate?: string;
-        };
-        NewFamilyMember: components["schemas"]["FamilyMemberChanges"] & Record<string, never>;
-        Product: {
-            id: string;
-            type: string;
-            name: string;
-            description: string | null;
-            /** Format: date */
-            validFrom: string | null;
-            /** Format: date */
-            validUntil: string | null;
-        };
-        Newsletter: {
-            id: string;
-            /** @enum {string} */
-            topic: "club" | "traffic" | "travel" | "offers";
-            subscribed: boolean;
-        };
-        NewsletterChanges: {
-            subscribed: boolean;
-        };
-        OpeningState: {
-            /** @description Null when the hours are unknown. */
-            isOpen: boolean | null;
-            /**
-             * Format: date-time
-             * @description Null when nothing changes within 8 days.
-             */
-            nextChangeAt: string | null;
-        };
-        OpeningHours: components["schemas"]["OpeningState"] & {
-            /** @description Seven days from today in Vienna. Empty when the hours are unknown. */
-            days: components["schemas"]["OpeningDay"][];
-        };
-        OpeningDay: {
-            /** Format: date */
-            date: string;
-            isHoliday: boolean;
-            intervals: {
-                /** @description HH:mm in Vienna */
-                from: string;
-                /** @description HH:mm in Vienna, at most 24:00 */
-                to: string;
-                /** @description Possibly open, as in "by appointment". */
-                isUnknown: boolean;
-            }[];
-        };
-        Overview: {
-            /** @description The requested position, so that a stored response tells where it applies. */
-            position: {
-                lat: components["schemas"]["Latitude"];
-                lng: components["schemas"]["Longitude"];
-            };
-            /** @description Town and district, such as "Wien, Landstraße". */
-            locality: string | null;
-            /** @description The cheapest station within 10 km that is open and has a fresh price. */
-            fuelStation: components["schemas"]["RecommendedFuelStation"] | (never | null);
-            charger: components["schemas"]["NearbyCharger"] | (never | null);
-            garage: components["schemas"]["NearbyGarage"] | (never | null);
-            /** @description The nearest three started events within 25 km. */
-            trafficEvents: components["schemas"]["TrafficEvent"][];
-            /** @description The nearest two within 10 km. */
-            partners: components["schemas"]["NearbyPartnerBranch"][];
-            /** @description The fields that are null or empty because of a server fault. */
-            failedFields: ("locality" | "fuelStation" | "charger" | "garage" | "trafficEvents" | "partners")[];
-        };
-        CarRouteInfo: {
-            /** @description Events within 1 km of the route that are in effect during the drive, in driving order. */
-            trafficEvents: components["schemas"]["TrafficEvent"][];
-            /** @description The cheapest three within 1 km of the route that have a fresh price and are open when the car passes. */
-            fuelStations: (components["schemas"]["RankedFuelStation"] & {
-                /** @description Along the route from its start. */
-                alongMeters: number;
-            })[];
-            parking: components["schemas"]["ParkingAnswer"];
         };
         ZoneSummary: {
             id: components["schemas"]["Id"];
@@ -2061,32 +2014,92 @@ export interface components {
             branch: components["schemas"]["PartnerBranch"];
         };
         /** @enum {string} */
-        ReportableFuelType: "super100" | "lpg" | "cng";
+        TrafficEventType: "jam" | "roadworks" | "closure" | "accident" | "other";
+        TrafficEvent: {
+            id: string;
+            type: components["schemas"]["TrafficEventType"];
+            /** @enum {string|null} */
+            subtype: "stationaryTraffic" | "slowTraffic" | "laneClosed" | "narrowLanes" | "contraflow" | "hardShoulderOpen" | "weightRestriction" | "winterClosure" | "diversion" | "speedLimit" | "wrongWayDriver" | "brokenDownVehicle" | "obstruction" | "weather" | "winterEquipment" | null;
+            lat: components["schemas"]["Latitude"];
+            lng: components["schemas"]["Longitude"];
+            /** @description Empty where the source names no road. */
+            roadRef: string;
+            /** @description The source's text; may be empty. */
+            description: string;
+            /** @enum {string|null} */
+            direction: "both" | "north" | "northEast" | "east" | "southEast" | "south" | "southWest" | "west" | "northWest" | null;
+            /** @description The signposted destination. */
+            directionName: string | null;
+            /** @description Null for a planned event. */
+            delaySeconds: number | null;
+            start: components["schemas"]["Instant"];
+            /** Format: date-time */
+            end: string | null;
+            isPlanned: boolean;
+            /** @description Along the route from its start, or in a straight line from the requested position. */
+            distanceMeters?: number;
+        };
+        TrafficFlowSegment: {
+            id: string;
+            roadRef: string;
+            /** @enum {string} */
+            level: "free" | "slow" | "jammed" | "closed";
+            measuredAt: components["schemas"]["Instant"];
+            /** @description Encoded polyline of precision 5. */
+            polyline: string;
+        };
+        TrafficCamera: {
+            id: string;
+            name: string;
+            lat: components["schemas"]["Latitude"];
+            lng: components["schemas"]["Longitude"];
+            /** @description An absolute URL or a path on this server. */
+            imageUrl: string;
+            /** Format: date-time */
+            updatedAt: string | null;
+        };
+        DecimalDegreesText: string;
         /** @enum {string} */
-        PriceReportStatus: "pending" | "published" | "deleted";
-        PriceReport: {
+        TrafficReportType: "jam" | "damage" | "signage" | "other";
+        TrafficReport: {
             id: string;
             userId: string;
-            stationId: string;
-            stationName: string;
-            stationAddress: string | null;
-            fuelType: components["schemas"]["ReportableFuelType"];
-            priceEur: number;
-            status: components["schemas"]["PriceReportStatus"];
+            /** @example V-4K7QX */
+            reference: string;
+            type: components["schemas"]["TrafficReportType"];
+            lat: components["schemas"]["Latitude"];
+            lng: components["schemas"]["Longitude"];
+            text: string;
+            /** @description A path on this server. It needs the access token. */
+            photoUri: string | null;
+            /** @enum {string} */
+            status: "sent" | "received" | "closed" | "deleted";
+            /** @description The traffic event that staff published from it. */
+            eventId: string | null;
             createdAt: components["schemas"]["Instant"];
-            publishAt: components["schemas"]["Instant"];
         };
-        StaffPriceReport: components["schemas"]["PriceReport"] & {
-            reporterName: string;
-            reporterEmail: string;
-            /** @description Of the other stations within 25 km when the report came in. Null if none had a price. */
-            localMedianEur: number | null;
-            /** @description Negative below the median. */
-            deviationPercent: number | null;
-            /** @description More than 15 % from the median. */
-            isOutlier: boolean;
-            /** @description The actions are `publish` and `delete`. */
+        StaffTrafficReport: components["schemas"]["TrafficReport"] & {
+            authorName: string;
+            authorEmail: string;
+            /** @description The actions are received, closed, deleted and published. */
             staffActions: components["schemas"]["StaffAction"][];
+        };
+        GeocodeResults: {
+            items: components["schemas"]["GeocodeResult"][];
+        };
+        GeocodeResult: {
+            /** @enum {string} */
+            type: "town" | "street" | "motorway" | "address" | "landmark" | "stop";
+            /** @description The name with its town, such as "Erdbergstraße 54, Wien". */
+            label: string;
+            /** @description Such as "Erdbergstraße 54" or "A23 Südosttangente". */
+            name: string;
+            /** @description Town and district, such as "Wien, Landstraße". */
+            locality: string | null;
+            lat: components["schemas"]["Latitude"];
+            lng: components["schemas"]["Longitude"];
+            /** @description From lat and lng of the request, if given. */
+            distanceMeters: number | null;
         };
         /** @description lat,lng */
         LatLng: components["schemas"]["Longitude"][];
@@ -2182,6 +2195,66 @@ export interface components {
             modes: components["schemas"]["RouteModes"];
             createdAt: components["schemas"]["Instant"];
         };
+        /** @description The version on the sender's screen. Another version gives 409 case_changed. */
+        ExpectedVersion: number;
+        StaffBreakdownRequest: {
+            memberNumber: components["schemas"]["Id"];
+            vehicleId?: components["schemas"]["Id"];
+            vehicle?: {
+                plate: string;
+                make?: string;
+                model?: string;
+            };
+            category: components["schemas"]["BreakdownCategory"];
+            lat?: components["schemas"]["Latitude"];
+            lng?: components["schemas"]["Longitude"];
+            locationDescription?: components["schemas"]["LocationDescription"];
+            phone: components["schemas"]["CallbackPhone"];
+            note?: components["schemas"]["BreakdownNote"];
+        };
+        StaffBreakdownUpdate: {
+            state?: components["schemas"]["BreakdownState"];
+            /** Format: date-time */
+            etaAt?: string | null;
+            patrolPosition?: {
+                lat: components["schemas"]["Latitude"];
+                lng: components["schemas"]["Longitude"];
+            } | null;
+            expectedVersion?: components["schemas"]["ExpectedVersion"];
+        };
+        StaffBreakdownCancellation: {
+            /** @description The member sees it. */
+            reason: string;
+            expectedVersion?: components["schemas"]["ExpectedVersion"];
+        };
+        CaseMember: {
+            memberNumber: string | null;
+            displayName: string;
+            familyMembers: {
+                firstName: string;
+                /** Format: date */
+                birthDate: string;
+                /** Format: date */
+                coveredUntil: string | null;
+            }[];
+        };
+        StaffBreakdownCase: components["schemas"]["BreakdownCase"] & {
+            member: components["schemas"]["CaseMember"];
+            dispatcherName: string | null;
+            /** @description The member's 50 latest corrections, oldest first. A position reads "lat, lng". */
+            corrections: {
+                /** @enum {string} */
+                field: "position" | "locationDescription" | "phone" | "note" | "category" | "vehicle";
+                previousValue: string | null;
+                value: string | null;
+                createdAt: components["schemas"]["Instant"];
+            }[];
+            /** @description Actions are opened, a state's name, etaChanged (detail is the instant) and patrolMoved. */
+            staffActions: components["schemas"]["StaffAction"][];
+        };
+        StaffBreakdownCaseList: {
+            items: components["schemas"]["StaffBreakdownCase"][];
+        };
         StaffMember: {
             /** @description The member number or else the user ID. */
             id: string;
@@ -2253,77 +2326,6 @@ export interface components {
             /** @description null for a kind that is never overdue. */
             maxAgeMinutes: number | null;
             isOverdue: boolean;
-        };
-        /** @enum {string} */
-        TrafficEventType: "jam" | "roadworks" | "closure" | "accident" | "other";
-        TrafficEvent: {
-            id: string;
-            type: components["schemas"]["TrafficEventType"];
-            /** @enum {string|null} */
-            subtype: "stationaryTraffic" | "slowTraffic" | "laneClosed" | "narrowLanes" | "contraflow" | "hardShoulderOpen" | "weightRestriction" | "winterClosure" | "diversion" | "speedLimit" | "wrongWayDriver" | "brokenDownVehicle" | "obstruction" | "weather" | "winterEquipment" | null;
-            lat: components["schemas"]["Latitude"];
-            lng: components["schemas"]["Longitude"];
-            /** @description Empty where the source names no road. */
-            roadRef: string;
-            /** @description The source's text; may be empty. */
-            description: string;
-            /** @enum {string|null} */
-            direction: "both" | "north" | "northEast" | "east" | "southEast" | "south" | "southWest" | "west" | "northWest" | null;
-            /** @description The signposted destination. */
-            directionName: string | null;
-            /** @description Null for a planned event. */
-            delaySeconds: number | null;
-            start: components["schemas"]["Instant"];
-            /** Format: date-time */
-            end: string | null;
-            isPlanned: boolean;
-            /** @description Along the route from its start, or in a straight line from the requested position. */
-            distanceMeters?: number;
-        };
-        TrafficFlowSegment: {
-            id: string;
-            roadRef: string;
-            /** @enum {string} */
-            level: "free" | "slow" | "jammed" | "closed";
-            measuredAt: components["schemas"]["Instant"];
-            /** @description Encoded polyline of precision 5. */
-            polyline: string;
-        };
-        TrafficCamera: {
-            id: string;
-            name: string;
-            lat: components["schemas"]["Latitude"];
-            lng: components["schemas"]["Longitude"];
-            /** @description An absolute URL or a path on this server. */
-            imageUrl: string;
-            /** Format: date-time */
-            updatedAt: string | null;
-        };
-        DecimalDegreesText: string;
-        /** @enum {string} */
-        TrafficReportType: "jam" | "damage" | "signage" | "other";
-        TrafficReport: {
-            id: string;
-            userId: string;
-            /** @example V-4K7QX */
-            reference: string;
-            type: components["schemas"]["TrafficReportType"];
-            lat: components["schemas"]["Latitude"];
-            lng: components["schemas"]["Longitude"];
-            text: string;
-            /** @description A path on this server. It needs the access token. */
-            photoUri: string | null;
-            /** @enum {string} */
-            status: "sent" | "received" | "closed" | "deleted";
-            /** @description The traffic event that staff published from it. */
-            eventId: string | null;
-            createdAt: components["schemas"]["Instant"];
-        };
-        StaffTrafficReport: components["schemas"]["TrafficReport"] & {
-            authorName: string;
-            authorEmail: string;
-            /** @description The actions are received, closed, deleted and published. */
-            staffActions: components["schemas"]["StaffAction"][];
         };
     };
     responses: {
@@ -2483,238 +2485,6 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listAbroadCases: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The user's 50 latest cases, newest first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadCaseList"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    requestHelpAbroad: {
-        parameters: {
-            query?: never;
-            header?: {
-                /** @description A repeated request with the same key creates nothing new. */
-                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
-            };
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["AbroadRequest"];
-            };
-        };
-        responses: {
-            /** @description The case that has this key, corrected to the body unless it is closed. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadCase"];
-                };
-            };
-            /** @description The new case. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getAbroadCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    sendAbroadMessage: {
-        parameters: {
-            query?: never;
-            header?: {
-                /** @description A repeated request with the same key creates nothing new. */
-                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
-            };
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["AbroadMessageInput"];
-            };
-        };
-        responses: {
-            /** @description The message that has this key. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadMessage"];
-                };
-            };
-            /** @description The new message. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadMessage"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listStaffAbroadCases: {
-        parameters: {
-            query?: {
-                scope?: "open" | "ended";
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Open and handled cases (injuries first, then oldest first), or the 50 that were closed last. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffAbroadCaseList"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getStaffAbroadCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffAbroadCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    updateStaffAbroadCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["StaffAbroadUpdate"];
-            };
-        };
-        responses: {
-            /** @description The updated case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffAbroadCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    sendStaffAbroadMessage: {
-        parameters: {
-            query?: never;
-            header?: {
-                /** @description A repeated request with the same key creates nothing new. */
-                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
-            };
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["AbroadMessageInput"];
-            };
-        };
-        responses: {
-            /** @description The message that has this key. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadMessage"];
-                };
-            };
-            /** @description The new message. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["AbroadMessage"];
-                };
             };
             default: components["responses"]["Error"];
         };
@@ -2908,652 +2678,6 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listBreakdownCases: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The user's 50 latest cases, newest first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["BreakdownCaseList"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    requestBreakdownHelp: {
-        parameters: {
-            query?: never;
-            header?: {
-                /** @description A repeated request with the same key creates nothing new. */
-                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
-            };
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["BreakdownRequest"];
-            };
-        };
-        responses: {
-            /** @description The case that has this key, corrected to the body unless the patrol has arrived. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["BreakdownCase"];
-                };
-            };
-            /** @description The new case. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["BreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getBreakdownCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["BreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    correctBreakdownCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["BreakdownCorrection"];
-            };
-        };
-        responses: {
-            /** @description The corrected case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["BreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    cancelBreakdownCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The cancelled case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["BreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listChargers: {
-        parameters: {
-            query: {
-                bbox: components["parameters"]["Bbox"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The public car chargers in the box. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["Charger"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getCharger: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description One charger. An unknown value is null. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["ChargerDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listStaffBreakdownCases: {
-        parameters: {
-            query?: {
-                scope?: "open" | "ended";
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Open cases (unaccepted ones first, then by longest wait), or the 50 that ended last. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffBreakdownCaseList"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    openStaffBreakdownCase: {
-        parameters: {
-            query?: never;
-            header?: {
-                /** @description A repeated request with the same key creates nothing new. */
-                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
-            };
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["StaffBreakdownRequest"];
-            };
-        };
-        responses: {
-            /** @description The open case that has this key. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffBreakdownCase"];
-                };
-            };
-            /** @description The new case, already accepted. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffBreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getStaffBreakdownCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffBreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    updateStaffBreakdownCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["StaffBreakdownUpdate"];
-            };
-        };
-        responses: {
-            /** @description The updated case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffBreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    cancelStaffBreakdownCase: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["StaffBreakdownCancellation"];
-            };
-        };
-        responses: {
-            /** @description The cancelled case. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffBreakdownCase"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listFavourites: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Oldest first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["Favourite"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    addFavourite: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["FavouriteTarget"];
-            };
-        };
-        responses: {
-            /** @description The favourite. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Favourite"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    syncFavourites: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["FavouriteChanges"];
-            };
-        };
-        responses: {
-            /** @description All favourites after the changes. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["Favourite"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    removeFavourite: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The favourite is deleted. */
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listFavouriteSummaries: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": {
-                    targets: components["schemas"]["FavouriteTargets"];
-                };
-            };
-        };
-        responses: {
-            /** @description The targets that exist, in the order of the request. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["FavouriteSummary"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listFuelStations: {
-        parameters: {
-            query: {
-                bbox: components["parameters"]["Bbox"];
-                /** @description Limits `prices` to this fuel. Stations without a price for it are still listed. */
-                fuel?: components["schemas"]["FuelType"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Every station in the box. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["FuelStation"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listCheapestFuelStations: {
-        parameters: {
-            query: {
-                lat: components["parameters"]["Lat"];
-                lng: components["parameters"]["Lng"];
-                fuel: components["schemas"]["FuelType"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The stations with a price within 10 km, by price and then distance. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["RankedFuelStation"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getFuelStation: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The station with its hours and price history. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["FuelStationDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getFuelDetour: {
-        parameters: {
-            query: {
-                lat: components["parameters"]["Lat"];
-                lng: components["parameters"]["Lng"];
-                fuel: components["schemas"]["FuelType"];
-                /** @description Kilograms for CNG. */
-                litresPerFill?: number;
-                /** @description Kilograms for CNG. */
-                litresPer100Km?: number;
-            };
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The drive to the station and the comparison. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["FuelDetour"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listGarages: {
-        parameters: {
-            query: {
-                bbox: components["parameters"]["Bbox"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The garages in the box. An unknown value is null. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["Garage"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getGarage: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description One garage. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["GarageDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    searchLocations: {
-        parameters: {
-            query: {
-                query: string;
-                lat?: components["schemas"]["Latitude"];
-                lng?: components["schemas"]["Longitude"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description At most 10 matches, best first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["GeocodeResults"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    describePosition: {
-        parameters: {
-            query: {
-                lat: components["parameters"]["Lat"];
-                lng: components["parameters"]["Lng"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description One item, or none where the imported data knows nothing near the position. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["GeocodeResults"];
-                };
             };
             default: components["responses"]["Error"];
         };
@@ -3846,6 +2970,131 @@ export interface operations {
             default: components["responses"]["Error"];
         };
     };
+    listFavourites: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Oldest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Favourite"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    addFavourite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FavouriteTarget"];
+            };
+        };
+        responses: {
+            /** @description The favourite. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Favourite"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    syncFavourites: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FavouriteChanges"];
+            };
+        };
+        responses: {
+            /** @description All favourites after the changes. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Favourite"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    removeFavourite: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The favourite is deleted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listFavouriteSummaries: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    targets: components["schemas"]["FavouriteTargets"];
+                };
+            };
+        };
+        responses: {
+            /** @description The targets that exist, in the order of the request. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["FavouriteSummary"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
     getOverview: {
         parameters: {
             query: {
@@ -3895,6 +3144,746 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CarRouteInfo"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listFuelStations: {
+        parameters: {
+            query: {
+                bbox: components["parameters"]["Bbox"];
+                /** @description Limits `prices` to this fuel. Stations without a price for it are still listed. */
+                fuel?: components["schemas"]["FuelType"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Every station in the box. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["FuelStation"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listCheapestFuelStations: {
+        parameters: {
+            query: {
+                lat: components["parameters"]["Lat"];
+                lng: components["parameters"]["Lng"];
+                fuel: components["schemas"]["FuelType"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The stations with a price within 10 km, by price and then distance. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["RankedFuelStation"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getFuelStation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The station with its hours and price history. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FuelStationDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getFuelDetour: {
+        parameters: {
+            query: {
+                lat: components["parameters"]["Lat"];
+                lng: components["parameters"]["Lng"];
+                fuel: components["schemas"]["FuelType"];
+                /** @description Kilograms for CNG. */
+                litresPerFill?: number;
+                /** @description Kilograms for CNG. */
+                litresPer100Km?: number;
+            };
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The drive to the station and the comparison. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["FuelDetour"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    registerReporter: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user is a price reporter. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    unregisterReporter: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user is no longer a price reporter. Their reports stay. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Profile"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listOwnPriceReports: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user's newest 200 reports, newest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["PriceReport"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    createPriceReport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    stationId: components["schemas"]["Id"];
+                    fuelType: components["schemas"]["ReportableFuelType"];
+                    /** @description At most 3 decimals. */
+                    priceEur: number;
+                };
+            };
+        };
+        responses: {
+            /** @description The report, pending until `publishAt`. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PriceReport"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listPriceReportQueue: {
+        parameters: {
+            query?: {
+                status?: components["schemas"]["PriceReportStatus"];
+                fuel?: components["schemas"]["ReportableFuelType"];
+                isOutlier?: boolean;
+                /** @description Part of the station's name or address, or of the reporter's name or e-mail address. */
+                query?: string;
+                page?: number;
+                pageSize?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Outliers that are not deleted come first, largest deviation first; then the rest, newest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["StaffPriceReport"][];
+                        totalCount: number;
+                        page: number;
+                        pageSize: number;
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    deletePriceReport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The report has left the map, the ranking and the chart. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    publishPriceReport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The published report. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffPriceReport"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listBreakdownCases: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user's 50 latest cases, newest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BreakdownCaseList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    requestBreakdownHelp: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeated request with the same key creates nothing new. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BreakdownRequest"];
+            };
+        };
+        responses: {
+            /** @description The case that has this key, corrected to the body unless the patrol has arrived. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BreakdownCase"];
+                };
+            };
+            /** @description The new case. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getBreakdownCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    correctBreakdownCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BreakdownCorrection"];
+            };
+        };
+        responses: {
+            /** @description The corrected case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    cancelBreakdownCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The cancelled case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listAbroadCases: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user's 50 latest cases, newest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadCaseList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    requestHelpAbroad: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeated request with the same key creates nothing new. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AbroadRequest"];
+            };
+        };
+        responses: {
+            /** @description The case that has this key, corrected to the body unless it is closed. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadCase"];
+                };
+            };
+            /** @description The new case. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getAbroadCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    sendAbroadMessage: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeated request with the same key creates nothing new. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AbroadMessageInput"];
+            };
+        };
+        responses: {
+            /** @description The message that has this key. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadMessage"];
+                };
+            };
+            /** @description The new message. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadMessage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listStaffAbroadCases: {
+        parameters: {
+            query?: {
+                scope?: "open" | "ended";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Open and handled cases (injuries first, then oldest first), or the 50 that were closed last. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffAbroadCaseList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getStaffAbroadCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffAbroadCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateStaffAbroadCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StaffAbroadUpdate"];
+            };
+        };
+        responses: {
+            /** @description The updated case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffAbroadCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    sendStaffAbroadMessage: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeated request with the same key creates nothing new. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+            };
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AbroadMessageInput"];
+            };
+        };
+        responses: {
+            /** @description The message that has this key. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadMessage"];
+                };
+            };
+            /** @description The new message. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AbroadMessage"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listChargers: {
+        parameters: {
+            query: {
+                bbox: components["parameters"]["Bbox"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The public car chargers in the box. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Charger"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getCharger: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One charger. An unknown value is null. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChargerDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listGarages: {
+        parameters: {
+            query: {
+                bbox: components["parameters"]["Bbox"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The garages in the box. An unknown value is null. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Garage"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getGarage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One garage. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GarageDetail"];
                 };
             };
             default: components["responses"]["Error"];
@@ -4148,635 +4137,6 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["PartnerAlert"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    registerReporter: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The user is a price reporter. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Profile"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    unregisterReporter: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The user is no longer a price reporter. Their reports stay. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Profile"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listOwnPriceReports: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The user's newest 200 reports, newest first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["PriceReport"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    createPriceReport: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": {
-                    stationId: components["schemas"]["Id"];
-                    fuelType: components["schemas"]["ReportableFuelType"];
-                    /** @description At most 3 decimals. */
-                    priceEur: number;
-                };
-            };
-        };
-        responses: {
-            /** @description The report, pending until `publishAt`. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["PriceReport"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listPriceReportQueue: {
-        parameters: {
-            query?: {
-                status?: components["schemas"]["PriceReportStatus"];
-                fuel?: components["schemas"]["ReportableFuelType"];
-                isOutlier?: boolean;
-                /** @description Part of the station's name or address, or of the reporter's name or e-mail address. */
-                query?: string;
-                page?: number;
-                pageSize?: number;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Outliers that are not deleted come first, largest deviation first; then the rest, newest first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["StaffPriceReport"][];
-                        totalCount: number;
-                        page: number;
-                        pageSize: number;
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    deletePriceReport: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The report has left the map, the ranking and the chart. */
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    publishPriceReport: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The published report. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffPriceReport"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    planRoutes: {
-        parameters: {
-            query: {
-                from: components["schemas"]["LatLng"];
-                to: components["schemas"]["LatLng"];
-                /** @description Default all five. */
-                modes?: components["schemas"]["RouteModes"];
-                /** @description Default now. Any date in the timetable's range, past ones too. */
-                departAt?: components["schemas"]["Instant"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The options, earliest arrival first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["RoutePlan"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listDepartures: {
-        parameters: {
-            query: {
-                lat: components["parameters"]["Lat"];
-                lng: components["parameters"]["Lng"];
-                /** @description Default now. */
-                dateTime?: components["schemas"]["Instant"];
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The stops within 500 m, nearest first, each with at most 15 departures of the next 24 hours. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["DepartureBoard"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    listSavedRoutes: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The user's saved routes, newest first. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["SavedRoute"][];
-                    };
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    saveRoute: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": {
-                    name?: components["schemas"]["SavedRouteName"];
-                    from: components["schemas"]["SavedRouteEnd"];
-                    to: components["schemas"]["SavedRouteEnd"];
-                    modes: components["schemas"]["RouteModes"];
-                };
-            };
-        };
-        responses: {
-            /** @description The saved route. Its default name joins the two labels. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["SavedRoute"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getSavedRoute: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The saved route. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["SavedRoute"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    deleteSavedRoute: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The route is deleted. */
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    renameSavedRoute: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": {
-                    name: components["schemas"]["SavedRouteName"];
-                };
-            };
-        };
-        responses: {
-            /** @description The renamed route. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["SavedRoute"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    searchMembers: {
-        parameters: {
-            query: {
-                query: string;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description At most 50 members and accounts without a membership. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberList"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getMember: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The member. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    updateMembership: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["MembershipChanges"];
-            };
-        };
-        responses: {
-            /** @description The member after the change. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    setReporterBlock: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["ReporterBlock"];
-            };
-        };
-        responses: {
-            /** @description The member after the change. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    addProduct: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["ProductInput"];
-            };
-        };
-        responses: {
-            /** @description The member after the change. */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    replaceProduct: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-                productId: components["schemas"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["ProductInput"];
-            };
-        };
-        responses: {
-            /** @description The member after the change. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    removeProduct: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-                productId: components["schemas"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The member after the change. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    setFamilyCover: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: components["parameters"]["Id"];
-                familyMemberId: components["schemas"]["Id"];
-            };
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["FamilyCover"];
-            };
-        };
-        responses: {
-            /** @description The member after the change. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffMemberDetail"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getStaffConfig: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description The remote config and its changes. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffConfig"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    updateRemoteConfig: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody: {
-            content: {
-                "application/json": components["schemas"]["RemoteConfigChanges"];
-            };
-        };
-        responses: {
-            /** @description The config after the change. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["StaffConfig"];
-                };
-            };
-            default: components["responses"]["Error"];
-        };
-    };
-    getDataStatus: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description One item per import kind. */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["DataStatus"][];
-                    };
                 };
             };
             default: components["responses"]["Error"];
@@ -5083,6 +4443,648 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["StaffTrafficReport"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    searchLocations: {
+        parameters: {
+            query: {
+                query: string;
+                lat?: components["schemas"]["Latitude"];
+                lng?: components["schemas"]["Longitude"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description At most 10 matches, best first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GeocodeResults"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    describePosition: {
+        parameters: {
+            query: {
+                lat: components["parameters"]["Lat"];
+                lng: components["parameters"]["Lng"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One item, or none where the imported data knows nothing near the position. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["GeocodeResults"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    planRoutes: {
+        parameters: {
+            query: {
+                from: components["schemas"]["LatLng"];
+                to: components["schemas"]["LatLng"];
+                /** @description Default all five. */
+                modes?: components["schemas"]["RouteModes"];
+                /** @description Default now. Any date in the timetable's range, past ones too. */
+                departAt?: components["schemas"]["Instant"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The options, earliest arrival first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RoutePlan"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listDepartures: {
+        parameters: {
+            query: {
+                lat: components["parameters"]["Lat"];
+                lng: components["parameters"]["Lng"];
+                /** @description Default now. */
+                dateTime?: components["schemas"]["Instant"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The stops within 500 m, nearest first, each with at most 15 departures of the next 24 hours. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DepartureBoard"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listSavedRoutes: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The user's saved routes, newest first. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["SavedRoute"][];
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    saveRoute: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name?: components["schemas"]["SavedRouteName"];
+                    from: components["schemas"]["SavedRouteEnd"];
+                    to: components["schemas"]["SavedRouteEnd"];
+                    modes: components["schemas"]["RouteModes"];
+                };
+            };
+        };
+        responses: {
+            /** @description The saved route. Its default name joins the two labels. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedRoute"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getSavedRoute: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The saved route. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedRoute"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    deleteSavedRoute: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The route is deleted. */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    renameSavedRoute: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name: components["schemas"]["SavedRouteName"];
+                };
+            };
+        };
+        responses: {
+            /** @description The renamed route. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedRoute"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    listStaffBreakdownCases: {
+        parameters: {
+            query?: {
+                scope?: "open" | "ended";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Open cases (unaccepted ones first, then by longest wait), or the 50 that ended last. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBreakdownCaseList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    openStaffBreakdownCase: {
+        parameters: {
+            query?: never;
+            header?: {
+                /** @description A repeated request with the same key creates nothing new. */
+                "Idempotency-Key"?: components["parameters"]["IdempotencyKey"];
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StaffBreakdownRequest"];
+            };
+        };
+        responses: {
+            /** @description The open case that has this key. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBreakdownCase"];
+                };
+            };
+            /** @description The new case, already accepted. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getStaffBreakdownCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateStaffBreakdownCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StaffBreakdownUpdate"];
+            };
+        };
+        responses: {
+            /** @description The updated case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    cancelStaffBreakdownCase: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["StaffBreakdownCancellation"];
+            };
+        };
+        responses: {
+            /** @description The cancelled case. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBreakdownCase"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    searchMembers: {
+        parameters: {
+            query: {
+                query: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description At most 50 members and accounts without a membership. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberList"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The member. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateMembership: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["MembershipChanges"];
+            };
+        };
+        responses: {
+            /** @description The member after the change. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    setReporterBlock: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReporterBlock"];
+            };
+        };
+        responses: {
+            /** @description The member after the change. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    addProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ProductInput"];
+            };
+        };
+        responses: {
+            /** @description The member after the change. */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    replaceProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+                productId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ProductInput"];
+            };
+        };
+        responses: {
+            /** @description The member after the change. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    removeProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+                productId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The member after the change. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    setFamilyCover: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: components["parameters"]["Id"];
+                familyMemberId: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["FamilyCover"];
+            };
+        };
+        responses: {
+            /** @description The member after the change. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffMemberDetail"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getStaffConfig: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The remote config and its changes. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffConfig"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    updateRemoteConfig: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RemoteConfigChanges"];
+            };
+        };
+        responses: {
+            /** @description The config after the change. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffConfig"];
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    getDataStatus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description One item per import kind. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["DataStatus"][];
+                    };
                 };
             };
             default: components["responses"]["Error"];

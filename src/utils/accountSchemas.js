@@ -7,12 +7,10 @@ const MAX_PASSWORD_LENGTH = 200;
 const MAX_NAME_LENGTH = 100;
 
 const requiredSchema = string().required('common.errors.required');
-const emailSchema = requiredSchema
-  .trim()
-  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
-    message: 'account.errors.invalid_email',
-    excludeEmptyString: true,
-  });
+const emailSchema = requiredSchema.trim().matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
+  message: 'account.errors.invalid_email',
+  excludeEmptyString: true,
+});
 const nameSchema = requiredSchema
   .trim()
   .max(MAX_NAME_LENGTH, { key: 'account.errors.tooLong', max: MAX_NAME_LENGTH });
