@@ -91,6 +91,18 @@ it('discards a refresh that answers after sign-out', async () => {
   expect(device.state.tokens).toBeNull();
 });
 
+it('does not repeat a request with the token of the next account', async () => {
+  const { api, platform } = await createTestEnvironment({ role: 'member' });
+  api.session.accessTokens.clear();
+  async function switchAccountAndSend(config) {
+    await client.setTokens(api.session.issueTokens());
+    return platform.httpAdapter(config);
+  }
+  const client = createHttpClient({ platform: { ...platform, httpAdapter: switchAccountAndSend } });
+
+  await expect(client.request({ url: '/me' })).rejects.toThrow('401');
+});
+
 it.each([
   ['offline', 'offline'],
   ['captivePortal', 'offline'],

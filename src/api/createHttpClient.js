@@ -38,6 +38,7 @@ export function createHttpClient({ platform, onSessionExpired }) {
   const anonymousClient = createAxiosInstance(platform);
   let storedTokens;
   let pendingRefresh = null;
+  let sessionNumber = 0;
 
   async function getTokens() {
     if (storedTokens === undefined) {
@@ -49,9 +50,15 @@ export function createHttpClient({ platform, onSessionExpired }) {
     return storedTokens;
   }
 
-  async function setTokens(tokens) {
+  async function storeTokens(tokens) {
     storedTokens = tokens;
     await (tokens ? keychain.setTokens(tokens) : keychain.clearTokens());
+  }
+
+  /** Starts a session with `tokens`, or ends it with null. */
+  function setTokens(tokens) {
+    sessionNumber += 1;
+    return storeTokens(tokens);
   }
 
   async function requestNewTokens(refreshToken) {
@@ -72,7 +79,7 @@ export function createHttpClient({ platform, onSessionExpired }) {
       // The user signed out or changed accounts meanwhile.
       return null;
     }
-    await setTokens(newTokens);
+    await storeTokens(newTokens);
     if (!newTokens) {
       onSessionExpired();
     }
@@ -96,11 +103,15 @@ export function createHttpClient({ platform, onSessionExpired }) {
     if (accessToken) {
       config.headers.Authorization = `Bearer ${accessToken}`;
     }
-    return config;
+    return { ...config, sessionNumber };
   });
 
   client.interceptors.response.use(null, async error => {
     if (!hasErrorCode(error, 'unauthorized') || error.config.isRetry) {
+      throw error;
+    }
+    // A request of an ended session must not be repeated in the name of the next account.
+    if (error.config.sessionNumber !== sessionNumber) {
       throw error;
     }
     const accessToken = await getAccessToken();
