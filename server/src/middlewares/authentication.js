@@ -18,6 +18,7 @@ export function requireUser(request, response, next) {
   if (!request.user) {
     throw new UnauthorizedError('unauthorized', 'A valid access token is required');
   }
+  response.setHeader('Cache-Control', 'no-store');
   next();
 }
 
