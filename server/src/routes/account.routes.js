@@ -24,7 +24,7 @@ export function registerAccountRoutes(app, context) {
   });
 
   app.get('/me/export', (request, response) => {
-    response.set('Cache-Control', 'no-store').json(exportPersonalData(context, request.user.id));
+    response.json(exportPersonalData(context, request.user.id));
   });
 
   app.post('/me/delete', passwordCheckLimiter, async (request, response) => {

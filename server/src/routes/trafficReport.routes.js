@@ -23,7 +23,7 @@ export function registerTrafficReportRoutes(app, context) {
 
   app.get('/traffic-reports/:id/photo', (request, response) => {
     const jpeg = getTrafficReportPhoto(context, { reportId: request.params.id, user: request.user });
-    response.set('Cache-Control', 'private, no-store').type('jpeg').send(jpeg);
+    response.type('jpeg').send(jpeg);
   });
 
   app.get('/staff/traffic-reports', (request, response) => {
