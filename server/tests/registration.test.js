@@ -1,3 +1,4 @@
+import pino from 'pino';
 import { describe, expect, it } from 'vitest';
 import { getLastCode, GRUBER_ROW, importMemberRows, NEW_PASSWORD, signUp } from './support/members.js';
 import { createTestContext } from './support/testContext.js';
@@ -97,7 +98,7 @@ describe('sign-up', () => {
     ['no mail server is configured', null],
     ['the mail server refuses', { sendMail: () => Promise.reject(new Error('refused')) }],
   ])('answers 503 when %s', async (title, mailer) => {
-    const { api } = await createTestContext({ overrides: { mailer } });
+    const { api } = await createTestContext({ overrides: { mailer, logger: pino({ level: 'silent' }) } });
 
     const response = await postSignUp(api);
 

@@ -3,7 +3,7 @@ import { ConflictError, InvalidFieldError } from '../errors.js';
 import {
   findBreakdownCase,
   findBreakdownCaseByKey,
-  findOpenBreakdownCase,
+  findOpenBreakdownCaseOfMember,
 } from '../repositories/breakdown.repository.js';
 import { parseOptionalPosition } from '../utils/optionalPosition.js';
 import {
@@ -83,7 +83,7 @@ export function requestBreakdownHelp(context, { user, idempotencyKey = null, bod
 
     const { memberNumber } = requireActiveMembership(context, userId);
     const fields = parseRequest(context, { userId, body });
-    requireNoOpenCase(findOpenBreakdownCase(context.database, userId));
+    requireNoOpenCase(findOpenBreakdownCaseOfMember(context.database, { memberNumber, userId }));
     const member = { userId, memberNumber, memberName: user.displayName };
     const newCase = buildBreakdownCase(context, { ...member, ...fields, idempotencyKey });
     return { breakdownCase: saveBreakdownCase(context, newCase), isCreated: true };

@@ -139,6 +139,26 @@ describe('case for a member who phones', () => {
     expect(firstResponse.body.member.displayName).toBe('Otto Muster');
     expect(secondResponse.body.code).toBe('case_already_open');
   });
+
+  it('stays the only open case when the member gets an account meanwhile', async () => {
+    const { sendPost, postBreakdown, database, member, staff } = await createAssistanceContext();
+    const setAccountLink = userId =>
+      database
+        .prepare('UPDATE memberships SET user_id = ? WHERE member_number = ?')
+        .run(userId, member.memberNumber);
+    setAccountLink(null);
+    await sendPost('/staff/breakdown', {
+      account: staff,
+      memberNumber: member.memberNumber,
+      vehicle: { plate: 'W 1 A' },
+      ...BREAKDOWN_BODY,
+    });
+    setAccountLink(member.userId);
+
+    const response = await postBreakdown();
+
+    expect(response.body.code).toBe('case_already_open');
+  });
 });
 
 describe('simulated patrol', () => {
