@@ -55,6 +55,8 @@ export default defineConfig(({ command }) => ({
     rolldownOptions: {
       input: ['index.html', 'app.html'].map(fileName => path.join(import.meta.dirname, fileName)),
       moduleTypes: { '.js': 'jsx' },
+      // The libraries' "use client" directives mean nothing without server components.
+      checks: { moduleLevelDirective: false, bundlerTimings: false },
     },
   },
 }));
