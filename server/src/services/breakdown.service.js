@@ -5,6 +5,7 @@ import {
   findBreakdownCaseByKey,
   findOpenBreakdownCaseOfMember,
 } from '../repositories/breakdown.repository.js';
+import { formatPosition } from '../utils/geometry.js';
 import { parseOptionalPosition } from '../utils/optionalPosition.js';
 import {
   buildBreakdownCase,
@@ -33,7 +34,7 @@ function requireStateBeforeArrival({ id, state }, errorCode) {
 
 function formatCorrectableFields({ lat, lng, locationDescription, phone, note, category, vehicle }) {
   return {
-    position: lat === null ? null : `${lat}, ${lng}`,
+    position: lat === null ? null : formatPosition({ lat, lng }),
     locationDescription,
     phone,
     note,

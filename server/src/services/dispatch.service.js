@@ -5,6 +5,7 @@ import {
   findOpenBreakdownCaseOfMember,
 } from '../repositories/breakdown.repository.js';
 import { insertStaffAction, listStaffActions } from '../repositories/staffAction.repository.js';
+import { formatPosition } from '../utils/geometry.js';
 import { parseInstant } from '../utils/instant.js';
 import {
   buildBreakdownCase,
@@ -122,7 +123,7 @@ export function updateDispatch(context, { staff, caseId, body }) {
     }
     if (patrolPosition !== undefined) {
       changes.patrolPosition = patrolPosition;
-      const detail = patrolPosition && `${patrolPosition.lat}, ${patrolPosition.lng}`;
+      const detail = patrolPosition && formatPosition(patrolPosition);
       actions.push({ action: 'patrolMoved', detail });
     }
     return actions.length > 0

@@ -21,3 +21,8 @@ export function parseBounds([west, south, east, north]) {
   }
   return { west, south, east, north };
 }
+
+/** "lat, lng" to about a metre, for text that people read. */
+export function formatPosition({ lat, lng }) {
+  return [lat, lng].map(degrees => Number(degrees.toFixed(5))).join(', ');
+}

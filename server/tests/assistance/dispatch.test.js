@@ -105,6 +105,14 @@ describe('dispatch', () => {
     });
   });
 
+  it('records a patrol position with five decimals', async () => {
+    const { patchAsStaff } = await createBreakdownContext();
+
+    const response = await patchAsStaff({ patrolPosition: { lat: 48.20772, lng: 16.389110000000002 } });
+
+    expect(response.body.staffActions[0].detail).toBe('48.20772, 16.38911');
+  });
+
   it('lists unaccepted cases first, longest wait first', async () => {
     const { patchAsStaff, postBreakdown, createAccount, getBody, staff } = await createBreakdownContext();
     await patchAsStaff({ state: 'accepted' });
