@@ -11,6 +11,7 @@ captureFlow('offline help', async ({ page, t, open, capture }) => {
     await page.getByRole('button', { name: t(`help.hub.${entry}.title`) }).click();
     await capture(`help-${entry}`);
   }
+  await page.getByRole('radio', { name: t('help.dictionary.languages.it') }).click();
   await page.getByText('Il motore non parte.').click();
   await capture('help-phrase');
 });

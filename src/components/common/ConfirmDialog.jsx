@@ -26,6 +26,7 @@ export default function ConfirmDialog({
     <Portal>
       <Dialog visible onDismiss={onDismiss} style={styles.dialog}>
         <ScrollView
+          tabIndex={0}
           style={styles.scrollArea}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
