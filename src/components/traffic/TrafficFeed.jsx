@@ -19,6 +19,7 @@ export default function TrafficFeed({ items, renderCard, header, onRefresh }) {
   return (
     <>
       <FlashList
+        tabIndex={0}
         data={items}
         keyExtractor={item => item.id}
         renderItem={({ item }) => renderCard(item)}
