@@ -1,4 +1,5 @@
 import { baseApi } from '../api/baseApi';
+import { createListUpdater, upsertItem } from './collectionEndpoints';
 
 /** @typedef {import('../api/schema').components['schemas']['PartnerBranch']} PartnerBranch */
 /** @typedef {import('../api/schema').components['schemas']['PartnerAlert']} PartnerAlert */
@@ -6,26 +7,9 @@ import { baseApi } from '../api/baseApi';
 // All branches fit one small response, so search covers the whole country and panning needs no request.
 const WORLD_BBOX = '-180,-90,180,90';
 
-/** Writes a mutation's result into the cached list, so that a switch follows without waiting for a second request. */
-function createListUpdater(updateAlerts) {
-  return async (argument, { dispatch, queryFulfilled }) => {
-    // The caller of the mutation shows its error.
-    const result = await queryFulfilled.catch(() => null);
-    if (result) {
-      dispatch(
-        partnerApi.util.updateQueryData('listPartnerAlerts', undefined, alerts =>
-          updateAlerts(alerts, argument, result.data),
-        ),
-      );
-    }
-  };
-}
-
-function upsertAlert(alerts, argument, savedAlert) {
-  return alerts.some(({ id }) => id === savedAlert.id)
-    ? alerts.map(alert => (alert.id === savedAlert.id ? savedAlert : alert))
-    : [...alerts, savedAlert];
-}
+const storeSavedAlert = createListUpdater('listPartnerAlerts', (alerts, savedAlert) =>
+  upsertItem({ items: alerts }, savedAlert),
+);
 
 export const partnerApi = baseApi.enhanceEndpoints({ addTagTypes: ['PartnerAlerts'] }).injectEndpoints({
   endpoints: builder => ({
@@ -47,7 +31,7 @@ export const partnerApi = baseApi.enhanceEndpoints({ addTagTypes: ['PartnerAlert
         method: 'POST',
         data: { branchId, enabled },
       }),
-      onQueryStarted: createListUpdater(upsertAlert),
+      onQueryStarted: storeSavedAlert,
       invalidatesTags: ['PartnerAlerts'],
     }),
     reportPartnerAlertFired: builder.mutation({
@@ -56,11 +40,13 @@ export const partnerApi = baseApi.enhanceEndpoints({ addTagTypes: ['PartnerAlert
         method: 'PATCH',
         data: { lastFiredAt },
       }),
-      onQueryStarted: createListUpdater(upsertAlert),
+      onQueryStarted: storeSavedAlert,
     }),
     deletePartnerAlert: builder.mutation({
       query: alertId => ({ url: `/me/partner-alerts/${alertId}`, method: 'DELETE' }),
-      onQueryStarted: createListUpdater((alerts, alertId) => alerts.filter(({ id }) => id !== alertId)),
+      onQueryStarted: createListUpdater('listPartnerAlerts', (alerts, response, alertId) =>
+        alerts.filter(({ id }) => id !== alertId),
+      ),
       invalidatesTags: ['PartnerAlerts'],
     }),
   }),
