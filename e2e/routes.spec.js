@@ -1,6 +1,12 @@
-const { changeDevice, createAccount, expect, getVisibleText, openApp, test } = require('./support/fixtures');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
+const {
+  changeDevice,
+  createAccount,
+  expect,
+  getVisibleText,
+  openApp,
+  pressButton,
+  test,
+} = require('./support/fixtures');
 
 async function chooseDestination(page, searchText) {
   await pressButton(page, 'Where to?');

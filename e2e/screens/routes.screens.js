@@ -1,7 +1,5 @@
-const { callApi, changeDevice, createAccount } = require('../support/fixtures');
+const { callApi, changeDevice, createAccount, pressButton } = require('../support/fixtures');
 const { captureFlow } = require('../support/screenCapture');
-
-const pressButton = (page, name) => page.getByRole('button', { name }).first().click();
 
 async function searchDestination({ page, t }, text) {
   await pressButton(page, t('routes.planner.chooseDestination'));
